@@ -1,0 +1,111 @@
+import type { Category, CategoryId } from "./types";
+
+export const CATEGORIES_BY_ID: Readonly<Record<CategoryId, Category>> = {
+  "base-lights": {
+    id: "base-lights",
+    name: "Base lights",
+    shortName: "Base",
+    ruleIds: ["R21", "R20", "R22"],
+    configurationId: "power-under-50m",
+  },
+  "power-driven": {
+    id: "power-driven",
+    name: "Power-driven",
+    shortName: "Power",
+    ruleIds: ["R23", "R24", "R31"],
+    configurationId: "power-50m-or-more",
+  },
+  sailing: {
+    id: "sailing",
+    name: "Sailing and oars",
+    shortName: "Sail",
+    ruleIds: ["R25"],
+    configurationId: "sailing-red-over-green",
+  },
+  "air-cushion": {
+    id: "air-cushion",
+    name: "Air-cushion and WIG craft",
+    shortName: "Hover",
+    ruleIds: ["R23", "R31"],
+    configurationId: "air-cushion-under-50m",
+  },
+  towing: {
+    id: "towing",
+    name: "Towing and pushing",
+    shortName: "Tow",
+    ruleIds: ["R24"],
+    configurationId: "towing-under-50m-long-tow",
+  },
+  trawling: {
+    id: "trawling",
+    name: "Trawling",
+    shortName: "Trawl",
+    ruleIds: ["R26", "AII"],
+    configurationId: "trawling-under-50m-making-way",
+  },
+  fishing: {
+    id: "fishing",
+    name: "Fishing",
+    shortName: "Fish",
+    ruleIds: ["R26", "AII"],
+    configurationId: "fishing-making-way",
+  },
+  "not-under-command": {
+    id: "not-under-command",
+    name: "Not under command",
+    shortName: "NUC",
+    ruleIds: ["R27"],
+    configurationId: "not-under-command-making-way",
+  },
+  restricted: {
+    id: "restricted",
+    name: "Restricted in ability to {manoeuvre}",
+    shortName: "RAM",
+    ruleIds: ["R27"],
+    configurationId: "restricted-under-50m-making-way",
+  },
+  dredging: {
+    id: "dredging",
+    name: "Dredging",
+    shortName: "Dredge",
+    ruleIds: ["R27"],
+    configurationId: "dredging-stopped-obstruction-port",
+  },
+  "mine-clearance": {
+    id: "mine-clearance",
+    name: "Mine clearance",
+    shortName: "Mines",
+    ruleIds: ["R27"],
+    configurationId: "mine-clearance-under-50m",
+  },
+  "constrained-by-draft": {
+    id: "constrained-by-draft",
+    name: "Constrained by {draught}",
+    shortName: "CBD",
+    ruleIds: ["R28"],
+    configurationId: "constrained-by-draft-under-50m",
+  },
+  pilot: {
+    id: "pilot",
+    name: "Pilot vessels",
+    shortName: "Pilot",
+    ruleIds: ["R29"],
+    configurationId: "pilot-underway",
+  },
+  anchored: {
+    id: "anchored",
+    name: "At anchor",
+    shortName: "Anchor",
+    ruleIds: ["R30"],
+    configurationId: "anchored-50m-or-more",
+  },
+  aground: {
+    id: "aground",
+    name: "Aground",
+    shortName: "Aground",
+    ruleIds: ["R30"],
+    configurationId: "aground-under-50m",
+  },
+};
+
+export const CATEGORIES: readonly Category[] = Object.values(CATEGORIES_BY_ID);
