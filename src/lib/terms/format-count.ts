@@ -1,0 +1,4 @@
+/** Returns "1 card" or "2 cards" for a `noun` with a regular plural. */
+export function formatCount(count: number, noun: string): string {
+  return `${count} ${noun}${count === 1 ? "" : "s"}`;
+}
