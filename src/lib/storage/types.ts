@@ -11,6 +11,8 @@ export interface Settings {
 export interface Tip {
   productId: string;
   purchasedAt: string;
+  /** Identifies a transaction that the store replays, so that it is recorded once. */
+  transactionId: string;
 }
 
 /** Every stored record. Each property has its own storage key. */
@@ -22,3 +24,8 @@ export interface StoredData {
   tips: readonly Tip[];
   examResults: readonly ExamResult[];
 }
+
+export type RecordName = keyof StoredData;
+
+/** The stored text of each record that has a value. */
+export type RawValues = Partial<Record<RecordName, string>>;
