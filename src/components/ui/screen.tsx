@@ -1,0 +1,49 @@
+import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
+import { type ReactElement, type ReactNode, type Ref, useContext } from "react";
+import { ScrollView, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+interface ScreenProps {
+  /** Stays above the content. */
+  header?: ReactNode;
+  /** Stays below the content: the screen's main action. */
+  footer?: ReactNode;
+  /** False when the content is a virtualized list, which then sets its own padding. */
+  isScrollable?: boolean;
+  scrollRef?: Ref<ScrollView>;
+  children: ReactNode;
+}
+
+/** Keeps its content inside the safe area, with a gutter of 16 and a gap of 12. */
+export function Screen({
+  header,
+  footer,
+  isScrollable = true,
+  scrollRef,
+  children,
+}: ScreenProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  return (
+    <View
+      className="flex-1 items-center bg-background"
+      style={{ paddingTop: insets.top, paddingBottom: hasTabBar ? 0 : insets.bottom }}
+    >
+      <View className="w-full max-w-[560px] flex-1">
+        {header}
+        {isScrollable ? (
+          <ScrollView
+            contentContainerClassName="grow gap-3 px-4 pt-1 pb-4"
+            keyboardShouldPersistTaps="handled"
+            ref={scrollRef}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          children
+        )}
+        {footer && <View className="gap-2 px-4 pt-2 pb-3">{footer}</View>}
+      </View>
+    </View>
+  );
+}
