@@ -32,17 +32,17 @@ export const sessionsAtom = atom((get) => get(storedDataAtom).sessions);
 /** Oldest first. */
 export const examResultsAtom = atom((get) => get(storedDataAtom).examResults);
 
-export const loadRecordsAtom = atom(null, async (get, set): Promise<void> => {
+export const loadRecordsAtom = atom(null, async (get, set): Promise<LoadStatus> => {
   const { storage, clock } = get(servicesAtom);
   const result = await loadStoredData(storage, clock.now());
   // The slower of two overlapping loads must not overwrite changes made since the first.
-  if (get(loadStatusAtom) === "ready") {
-    return;
+  if (get(loadStatusAtom) !== "ready") {
+    if (result.status === "ready") {
+      set(storedDataAtom, result.data);
+    }
+    set(loadResultAtom, result);
   }
-  if (result.status === "ready") {
-    set(storedDataAtom, result.data);
-  }
-  set(loadResultAtom, result);
+  return get(loadStatusAtom);
 });
 
 function keepLatest<Item>(items: readonly Item[], maxCount: number): readonly Item[] {

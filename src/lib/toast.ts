@@ -1,0 +1,17 @@
+import { AccessibilityInfo, Platform } from "react-native";
+import { toast } from "sonner-native";
+
+export interface ToastMessage {
+  tone: "success" | "info" | "error";
+  title: string;
+  description?: string;
+}
+
+/** A repeated title replaces the toast that is showing. */
+export function showToast({ tone, title, description }: ToastMessage): void {
+  toast[tone](title, { id: title, description });
+  // TalkBack reads the toast's live region. VoiceOver has no live regions.
+  if (Platform.OS === "ios") {
+    AccessibilityInfo.announceForAccessibility(description ? `${title}. ${description}` : title);
+  }
+}
