@@ -16,10 +16,21 @@ export interface Light extends Position {
   color: LightColor;
   arc: LightArc;
   isFlashing: boolean;
+  /** For a pair that flashes alternately: the second of each two-second cycle that it is lit in. */
+  alternatePhase?: 0 | 1;
 }
 
 export interface Shape extends Position {
   kind: ShapeKind;
+}
+
+/** An object that is drawn with the hull once the vessel is revealed. */
+export type Scenery = "anchor-cable" | "rocks" | "towline" | "searchlight" | "deck-lights";
+
+/** The tug or the tow that is drawn with the hull once the vessel is revealed. */
+export interface Companion {
+  configurationId: string;
+  placement: "tow-astern" | "tow-ahead" | "tow-alongside" | "tug-astern" | "tug-alongside";
 }
 
 /** One vessel's own lights and shapes, without those of her tow. */
@@ -30,6 +41,8 @@ export interface Configuration {
   hullId: string;
   lights: readonly Light[];
   shapes: readonly Shape[];
+  scenery?: readonly Scenery[];
+  companion?: Companion;
 }
 
 export type TimeOfDay = "night" | "day";
@@ -55,3 +68,8 @@ export interface ArcScene {
 }
 
 export type Scene = VesselScene | ArcScene;
+
+export interface Size {
+  width: number;
+  height: number;
+}
