@@ -1,0 +1,135 @@
+import fc from "fast-check";
+import { CONFIGURATIONS, getConfiguration } from "@/content/configurations";
+import { DAY_GROUPS, NIGHT_GROUPS } from "../../../tests/support/look-alike-groups";
+import { identifyVessels } from "./identify";
+import { getVisibleLights } from "./visibility";
+
+const BEARINGS_BY_SECTOR = { ahead: 0, starboard: 75, astern: 200, port: 275 };
+
+const parseLight = (name) => ({
+  color: name.replace("flashing-", ""),
+  isFlashing: name.startsWith("flashing-"),
+});
+const formatLight = ({ color, isFlashing }) => (isFlashing ? `flashing-${color}` : color);
+const sortByHeight = (items) => [...items].sort((first, second) => second.z - first.z);
+
+const identifyLights = (entry) =>
+  identifyVessels({ timeOfDay: "night", lights: entry.split(" ").map(parseLight) });
+const identifyShapes = (entry) => identifyVessels({ timeOfDay: "day", shapes: entry.split(" ") });
+const getCompleteIds = (matches) =>
+  matches.filter((match) => match.missingCount === 0).map((match) => match.scene.configurationId);
+
+/** Returns `names` without one occurrence of each of `removedNames`, or null if one is absent. */
+const subtractNames = (names, removedNames) => {
+  const remainingNames = [...names];
+  for (const name of removedNames) {
+    if (!remainingNames.includes(name)) {
+      return null;
+    }
+    remainingNames.splice(remainingNames.indexOf(name), 1);
+  }
+  return remainingNames;
+};
+
+describe("identifyVessels", () => {
+  it.each(CONFIGURATIONS)("lists $id for her visible lights at every degree", (configuration) => {
+    const entries = Array.from({ length: 360 }, (_value, bearingDegrees) =>
+      sortByHeight(getVisibleLights(configuration, bearingDegrees)).map(formatLight).join(" ")
+    );
+    for (const entry of new Set(entries.filter(Boolean))) {
+      expect(getCompleteIds(identifyLights(entry))).toContain(configuration.id);
+    }
+  });
+
+  it("lists every vessel for her day shapes", () => {
+    for (const { id, shapes } of CONFIGURATIONS.filter((item) => item.shapes.length > 0)) {
+      const entry = sortByHeight(shapes).map((shape) => shape.kind);
+      expect(getCompleteIds(identifyShapes(entry.join(" ")))).toContain(id);
+    }
+  });
+
+  it("lists only sectors that show the entered lights and the stated number more", () => {
+    const lightName = fc.constantFrom(
+      ...["white", "white", "red", "red", "green", "yellow", "flashing-yellow", "flashing-red"]
+    );
+    fc.assert(
+      fc.property(fc.array(lightName, { minLength: 1, maxLength: 5 }), (names) => {
+        for (const { scene, sectors, missingCount } of identifyLights(names.join(" "))) {
+          const bearings = sectors.map((sector) => BEARINGS_BY_SECTOR[sector]);
+          for (const bearingDegrees of [scene.bearingDegrees, ...bearings]) {
+            const lights = getVisibleLights(
+              getConfiguration(scene.configurationId),
+              bearingDegrees
+            );
+            expect(subtractNames(lights.map(formatLight), names)).toHaveLength(missingCount);
+          }
+        }
+      }),
+      { seed: 1, numRuns: 150 }
+    );
+  });
+
+  it.each(NIGHT_GROUPS)("finds every vessel that shows $entry", ({ entry, members }) => {
+    expect(getCompleteIds(identifyLights(entry))).toEqual(
+      expect.arrayContaining(members.map((member) => member.configurationId))
+    );
+  });
+
+  it.each(DAY_GROUPS)("finds every vessel that shows $entry by day", ({ entry, members }) => {
+    expect(getCompleteIds(identifyShapes(entry))).toEqual(
+      expect.arrayContaining(members.map((member) => member.configurationId))
+    );
+  });
+
+  it("lists complete matches before partial ones", () => {
+    const missingCounts = identifyLights("red white").map((match) => match.missingCount);
+    expect(missingCounts).toEqual([...missingCounts].sort((first, second) => first - second));
+  });
+
+  it("respects the order within a stack", () => {
+    expect(getCompleteIds(identifyLights("white red"))).not.toContain("fishing-stopped");
+  });
+
+  it("respects the order of lights at different heights", () => {
+    expect(getCompleteIds(identifyLights("green white"))).not.toContain("power-under-50m");
+  });
+
+  it("accepts level sidelights in either order", () => {
+    expect(getCompleteIds(identifyLights("white red green"))).toEqual(
+      getCompleteIds(identifyLights("white green red"))
+    );
+  });
+
+  it.each([
+    "red white red green green red red",
+    "red white red green red red green",
+  ])("accepts a dredger's level side signals as %s", (entry) => {
+    expect(getCompleteIds(identifyLights(entry))).toContain("dredging-stopped-obstruction-port");
+  });
+
+  it.each(["white red red", "red red white"])("accepts an anchor light in %s", (entry) => {
+    expect(getCompleteIds(identifyLights(entry))).toContain("aground-under-50m");
+  });
+
+  it("tells a flashing light from a steady one", () => {
+    expect(getCompleteIds(identifyLights("flashing-yellow white"))).toEqual([
+      "air-cushion-under-50m",
+      "air-cushion-50m-or-more",
+    ]);
+  });
+
+  it("gives the sectors from which a vessel matches", () => {
+    const match = identifyLights("white").find(
+      ({ scene }) => scene.configurationId === "power-under-50m"
+    );
+    expect(match.sectors).toEqual(["astern"]);
+  });
+
+  it("finds nothing for lights that no vessel shows", () => {
+    expect(identifyLights("yellow yellow yellow")).toEqual([]);
+  });
+
+  it("finds nothing for an empty entry", () => {
+    expect(identifyVessels({ timeOfDay: "night", lights: [] })).toEqual([]);
+  });
+});

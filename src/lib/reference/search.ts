@@ -1,0 +1,82 @@
+import { getConfiguration } from "@/content/configurations";
+import { VESSELS, type Vessel } from "@/content/vessels";
+import { SEARCH_KEYWORDS } from "@/content/vessels/keywords";
+import { formatText } from "@/lib/terms/format-text";
+import { TERM_SETS } from "@/lib/terms/term-sets";
+import { formatCitation } from "./citations";
+
+const SEPARATOR_PATTERN = /[\s\u2010-\u2015\u2018-\u201F!-/:-@[-`{-~]+/;
+const METERS_PATTERN = /(\d)met(?:re|er)s?/g;
+const DIGIT_PATTERN = /\d/;
+
+/** A shorter part of a query, such as the "to" of "tow", would match by accident. */
+const MINIMUM_PART_LENGTH = 3;
+
+/** Every vessel can be called one of these, so a query may contain them. */
+const COMMON_KEYWORDS = ["vessels", "lights"];
+
+const splitWords = (text: string): string[] =>
+  text.toLowerCase().replace("œ", "oe").split(SEPARATOR_PATTERN).filter(Boolean);
+
+/** Returns the text from each word onward, without separators: "at anchor" gives "atanchor", "anchor". */
+const getWordSuffixes = (text: string): string[] =>
+  splitWords(text).map((_word, wordIndex, words) => words.slice(wordIndex).join(""));
+
+const buildSearchTerms = ({ configurationId, name }: Vessel): string[] => {
+  const templates = [
+    name,
+    formatCitation(getConfiguration(configurationId).citation),
+    ...COMMON_KEYWORDS,
+    ...Object.entries(SEARCH_KEYWORDS).flatMap(([idPart, keywords]) =>
+      configurationId.includes(idPart) ? keywords : []
+    ),
+  ];
+  // The levels of an association share a vocabulary.
+  const termSets = [...new Map(TERM_SETS.map((set) => [set.association, set])).values()];
+  const texts = templates.flatMap((template) => termSets.map((set) => formatText(set, template)));
+  return [...new Set([...new Set(texts)].flatMap(getWordSuffixes))];
+};
+
+let searchTermsByVessel: Map<Vessel, string[]> | undefined;
+
+const getCommonLength = (query: string, startIndex: number, term: string): number => {
+  let length = 0;
+  while (length < term.length && term[length] === query[startIndex + length]) {
+    length += 1;
+  }
+  return length;
+};
+
+/** Returns true if `query` can be cut into parts that each begin one of `terms`. */
+const matchesTerms = (query: string, terms: readonly string[]): boolean => {
+  // Iterating a Set visits the indexes that are added on the way.
+  const partStartIndexes = new Set([0]);
+  for (const startIndex of partStartIndexes) {
+    const longestLength = Math.max(
+      ...terms.map((term) => getCommonLength(query, startIndex, term))
+    );
+    if (startIndex + longestLength === query.length) {
+      return true;
+    }
+    const shortestLength = DIGIT_PATTERN.test(query.charAt(startIndex)) ? 2 : MINIMUM_PART_LENGTH;
+    for (let length = shortestLength; length <= longestLength; length += 1) {
+      partStartIndexes.add(startIndex + length);
+    }
+  }
+  return false;
+};
+
+/**
+ * Returns the vessels that match every word of `query`, in any order and in any association's
+ * spelling. Case, spacing and punctuation are ignored, and a blank query matches every vessel.
+ */
+export const searchVessels = (query: string): readonly Vessel[] => {
+  const compactQuery = splitWords(query).join("").replace(METERS_PATTERN, "$1m");
+  if (compactQuery === "") {
+    return VESSELS;
+  }
+  searchTermsByVessel ??= new Map(VESSELS.map((vessel) => [vessel, buildSearchTerms(vessel)]));
+  return [...searchTermsByVessel]
+    .filter(([, terms]) => matchesTerms(compactQuery, terms))
+    .map(([vessel]) => vessel);
+};

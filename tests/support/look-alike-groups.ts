@@ -1,0 +1,152 @@
+const AHEAD = 0;
+const STARBOARD = 50;
+const ASTERN = 180;
+const PORT = 310;
+
+const from = (bearingDegrees: number, ...configurationIds: string[]) =>
+  configurationIds.map((configurationId) => ({ configurationId, bearingDegrees }));
+
+const SHORT_TOW_TUGS = [
+  "towing-under-50m-short-tow",
+  "pushing-under-50m",
+  "towing-alongside-under-50m",
+];
+const LARGE_SHORT_TOW_TUGS = [
+  "towing-50m-or-more-short-tow",
+  "pushing-50m-or-more",
+  "towing-alongside-50m-or-more",
+];
+const SIDELIGHTS_ONLY = [
+  "sailing",
+  "sailing-tricolor",
+  "oars-sidelights",
+  "towed-short-tow",
+  "towed-long-tow",
+  "towed-alongside",
+  "pushed-ahead",
+];
+const ONE_MASTHEAD_LIGHT = [
+  "power-under-50m",
+  "power-under-20m-combined-lantern",
+  "power-under-12m",
+  "motor-sailing",
+  "composite-unit-under-50m",
+];
+
+/** Different vessels that the Rules give the same lights. `entry` lists them from the top. */
+export const NIGHT_GROUPS = [
+  {
+    entry: "white",
+    members: [
+      ...from(ASTERN, "power-under-50m", "power-50m-or-more", "sailing", "oars-sidelights"),
+      ...from(ASTERN, "towed-short-tow", "pushing-under-50m", "towing-alongside-50m-or-more"),
+      ...from(ASTERN, "composite-unit-50m-or-more"),
+      ...from(PORT, "anchored-under-50m", "power-under-7m", "oars-torch", "dracone"),
+      ...from(AHEAD, "sailing-under-7m-torch"),
+    ],
+  },
+  { entry: "green", members: from(STARBOARD, ...SIDELIGHTS_ONLY) },
+  { entry: "green red", members: from(AHEAD, ...SIDELIGHTS_ONLY) },
+  { entry: "white red", members: from(PORT, ...ONE_MASTHEAD_LIGHT) },
+  { entry: "white green red", members: from(AHEAD, ...ONE_MASTHEAD_LIGHT) },
+  { entry: "white white green red", members: from(AHEAD, "power-50m-or-more", ...SHORT_TOW_TUGS) },
+  { entry: "white white green", members: from(STARBOARD, ...SHORT_TOW_TUGS) },
+  { entry: "white white white red", members: from(PORT, ...LARGE_SHORT_TOW_TUGS) },
+  {
+    entry: "white white white green red",
+    members: from(AHEAD, "towing-under-50m-long-tow", ...LARGE_SHORT_TOW_TUGS),
+  },
+  {
+    entry: "yellow white",
+    members: [
+      ...from(ASTERN, "towing-under-50m-short-tow", "towing-under-50m-long-tow"),
+      ...from(ASTERN, "towing-50m-or-more-short-tow", "towing-50m-or-more-long-tow"),
+    ],
+  },
+  {
+    entry: "white white",
+    members: [
+      ...from(AHEAD, "anchored-50m-or-more"),
+      ...from(PORT, "anchored-100m-or-more", "submerged-tow-narrow", "submerged-tow-long-tow"),
+    ],
+  },
+  {
+    entry: "red red white",
+    members: [...from(ASTERN, "not-under-command-making-way"), ...from(PORT, "aground-under-50m")],
+  },
+  { entry: "red white red", members: from(PORT, "restricted-stopped", "diving-small-vessel") },
+  {
+    entry: "red white red white",
+    members: [
+      ...from(ASTERN, "restricted-under-50m-making-way", "restricted-50m-or-more-making-way"),
+      ...from(STARBOARD, "restricted-under-50m-at-anchor"),
+    ],
+  },
+  {
+    entry: "red white white",
+    members: [
+      ...from(ASTERN, "fishing-making-way"),
+      ...from(PORT, "fishing-outlying-gear-stopped"),
+    ],
+  },
+  {
+    entry: "white red white",
+    members: [...from(ASTERN, "pilot-underway"), ...from(PORT, "pilot-under-50m-at-anchor")],
+  },
+  { entry: "red white", members: from(PORT, "fishing-stopped", "fishing-at-anchor") },
+  {
+    entry: "green white",
+    members: [
+      ...from(PORT, "trawling-under-50m-stopped", "trawling-at-anchor"),
+      ...from(ASTERN, "trawling-50m-or-more-stopped"),
+    ],
+  },
+  {
+    entry: "green green green white",
+    members: [
+      ...from(ASTERN, "mine-clearance-under-50m", "mine-clearance-50m-or-more"),
+      ...from(STARBOARD, "mine-clearance-under-50m-at-anchor"),
+    ],
+  },
+  {
+    entry: "red white red red red green green",
+    members: [
+      ...from(AHEAD, "dredging-stopped-obstruction-starboard"),
+      ...from(AHEAD, "dredging-at-anchor-obstruction-starboard"),
+      ...from(ASTERN, "dredging-stopped-obstruction-port"),
+    ],
+  },
+];
+
+/** Different vessels that the Rules give the same shapes. */
+export const DAY_GROUPS = [
+  {
+    entry: "cone-down cone-up",
+    members: [
+      ...from(PORT, "trawling-under-50m-making-way", "trawling-at-anchor"),
+      ...from(AHEAD, "fishing-making-way", "fishing-at-anchor", "purse-seining-stopped"),
+    ],
+  },
+  {
+    entry: "diamond",
+    members: [
+      ...from(PORT, "towing-under-50m-long-tow", "towing-50m-or-more-long-tow", "towed-long-tow"),
+      ...from(STARBOARD, "submerged-tow-narrow", "submerged-tow-over-100m", "dracone"),
+    ],
+  },
+  {
+    entry: "ball diamond ball",
+    members: [
+      ...from(PORT, "restricted-stopped", "restricted-50m-or-more-making-way"),
+      ...from(ASTERN, "restricted-towing-under-50m-short-tow"),
+    ],
+  },
+  {
+    entry: "ball",
+    members: from(PORT, "anchored-under-50m", "anchored-100m-or-more", "pilot-under-50m-at-anchor"),
+  },
+  {
+    entry: "ball ball",
+    members: from(PORT, "not-under-command-making-way", "not-under-command-stopped"),
+  },
+];
