@@ -47,18 +47,21 @@ export const GENERAL_RULES: readonly Rule[] = [
       {
         label: "(b)",
         heading: "Sidelights",
+        bearingDegrees: 0,
         text: "Green to starboard, red to port. Each has an unbroken arc of 112.5°, from dead ahead to 22.5° abaft the beam on its own side. Under {20 m}, the two may share one lantern on the {centreline}.",
         exampleIds: ["sailing"],
       },
       {
         label: "(c)",
         heading: "{Sternlight}",
+        bearingDegrees: 180,
         text: "White, as close to the stern as practicable. Its unbroken arc of 135° reaches 67.5° to each side of dead astern.",
         exampleIds: ["power-under-50m"],
       },
       {
         label: "(d)",
         heading: "Towing light",
+        bearingDegrees: 180,
         text: "Yellow, and otherwise the same as the {sternlight} in (c).",
         exampleIds: ["towing-under-50m-short-tow"],
       },

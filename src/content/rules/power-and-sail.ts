@@ -201,6 +201,7 @@ export const POWER_AND_SAIL_RULES: readonly Rule[] = [
       {
         label: "(e)",
         heading: "{MotorSailing}",
+        timeOfDay: "day",
         text: "Under sail with her engine also driving her, she shall show a cone, point down, forward where it is easiest to see.",
       },
     ],

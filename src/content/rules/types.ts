@@ -1,3 +1,5 @@
+import type { TimeOfDay } from "@/lib/colregs/types";
+
 /** Every text in a rule is a template with term placeholders. */
 export interface Subparagraph {
   /** The official number, such as "(ii)"; empty for an item of an unnumbered list. */
@@ -13,6 +15,9 @@ export interface Paragraph {
   subparagraphs?: readonly Subparagraph[];
   /** Configurations that illustrate the paragraph although they cite another. */
   exampleIds?: readonly string[];
+  /** The view of its illustrations, where the usual one (night, starboard bow) misses the point. */
+  timeOfDay?: TimeOfDay;
+  bearingDegrees?: number;
 }
 
 export interface Rule {

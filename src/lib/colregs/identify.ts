@@ -21,10 +21,13 @@ export interface IdentifyMatch {
   missingCount: number;
 }
 
+/** From this far round the bow, fore-and-aft and side-by-side signals are both seen apart. */
+export const BOW_BEARING_DEGREES = 56;
+
 /** The same lights show throughout a sector; its picture is taken from this bearing. */
 const SECTOR_BEARINGS: readonly (readonly [BearingSector, number])[] = [
-  ["starboard", 40],
-  ["port", 320],
+  ["starboard", BOW_BEARING_DEGREES],
+  ["port", 360 - BOW_BEARING_DEGREES],
   ["ahead", 0],
   ["astern", 180],
 ];

@@ -1,0 +1,65 @@
+import { getLightAppearance, SHAPE_NAMES } from "@/lib/colregs/describe";
+import {
+  groupLightStacks,
+  groupShapeStacks,
+  isAnchorLight,
+  type Stack,
+} from "@/lib/colregs/stacks";
+import type { Configuration, Light, LightArc, Shape } from "@/lib/colregs/types";
+import { capitalizeText, formatCount } from "./format";
+
+/** One line of a vessel's legend: a signal, or several lights or shapes with the same name. */
+export interface LegendEntry<Item> {
+  /** A template with term placeholders. */
+  name: string;
+  stack: readonly [Item, ...Item[]];
+}
+
+const ARC_ORDER: readonly LightArc[] = ["all-round", "masthead", "port", "starboard", "stern"];
+
+const getLightName = (stack: Stack<Light>, configuration: Configuration): string => {
+  switch (stack[0].arc) {
+    case "masthead":
+      return "masthead light";
+    case "port":
+    case "starboard":
+      return `${stack[0].arc} sidelight`;
+    case "stern":
+      return stack[0].color === "yellow" ? "towing light" : "{sternlight}";
+    default:
+      if (stack.length > 1) {
+        return stack.map(getLightAppearance).join(" over ");
+      }
+      return isAnchorLight(stack, configuration)
+        ? "anchor light"
+        : `${getLightAppearance(stack[0])} light`;
+  }
+};
+
+/** Merges the entries that share a name into one with a count, such as "2 masthead lights". */
+const mergeEntries = <Item>(entries: readonly LegendEntry<Item>[]): LegendEntry<Item>[] =>
+  entries
+    .filter((entry) => entries.find(({ name }) => name === entry.name) === entry)
+    .map(({ name, stack }) => {
+      const count = entries.filter((entry) => entry.name === name).length;
+      return { name: count > 1 ? formatCount(count, name) : capitalizeText(name), stack };
+    });
+
+export const getLightLegend = (configuration: Configuration): LegendEntry<Light>[] =>
+  mergeEntries(
+    groupLightStacks(configuration.lights)
+      // Only all-round lights form a signal; the others are named one by one.
+      .flatMap((stack): Stack<Light>[] =>
+        stack[0].arc === "all-round" ? [stack] : stack.map((light) => [light])
+      )
+      .sort((first, second) => ARC_ORDER.indexOf(first[0].arc) - ARC_ORDER.indexOf(second[0].arc))
+      .map((stack) => ({ name: getLightName(stack, configuration), stack }))
+  );
+
+export const getShapeLegend = (configuration: Configuration): LegendEntry<Shape>[] =>
+  mergeEntries(
+    groupShapeStacks(configuration.shapes).map((stack) => ({
+      name: stack.map((shape) => SHAPE_NAMES[shape.kind]).join(" over "),
+      stack,
+    }))
+  );

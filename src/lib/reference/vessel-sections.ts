@@ -1,0 +1,70 @@
+import { CATEGORIES } from "@/content/categories";
+import { getConfiguration } from "@/content/configurations";
+import type { BearingSector } from "@/content/types";
+import type { Vessel } from "@/content/vessels";
+import type { IdentifyMatch } from "@/lib/colregs/identify";
+import { findLookAlikeScenes } from "@/lib/colregs/signature";
+import type { VesselScene } from "@/lib/colregs/types";
+import { getBearingName } from "@/lib/colregs/visibility";
+import { formatCitation } from "./citations";
+import { formatCount } from "./format";
+import { getVesselScene } from "./illustrations";
+
+export interface VesselListItem {
+  scene: VesselScene;
+  subtitle: string;
+}
+
+export interface VesselListSection {
+  key: string;
+  /** A template with term placeholders. */
+  title: string;
+  data: readonly VesselListItem[];
+}
+
+const SECTOR_COUNT = 4;
+
+const hasItems = (section: VesselListSection): boolean => section.data.length > 0;
+
+export const getCategorySections = (vessels: readonly Vessel[]): VesselListSection[] =>
+  CATEGORIES.map(({ id, name }) => ({
+    key: id,
+    title: name,
+    data: vessels
+      .filter((vessel) => vessel.categoryId === id)
+      .map(({ configurationId }) => ({
+        scene: getVesselScene(configurationId),
+        subtitle: formatCitation(getConfiguration(configurationId).citation),
+      })),
+  })).filter(hasItems);
+
+/** Formats sectors as "From astern", "From starboard or port" or "From any bearing". */
+const formatSectors = (sectors: readonly BearingSector[]): string => {
+  if (sectors.length === SECTOR_COUNT) {
+    return "From any bearing";
+  }
+  return `From ${[sectors.slice(0, -1).join(", "), sectors.at(-1)].filter(Boolean).join(" or ")}`;
+};
+
+const createMatchItem = ({ scene, sectors, missingCount }: IdentifyMatch): VesselListItem => {
+  const noun = scene.timeOfDay === "night" ? "more light" : "more shape";
+  const suffix = missingCount > 0 ? ` · ${formatCount(missingCount, noun)}` : "";
+  return { scene, subtitle: formatSectors(sectors) + suffix };
+};
+
+export const getMatchSections = (matches: readonly IdentifyMatch[]): VesselListSection[] => {
+  const completeItems = matches.filter((match) => match.missingCount === 0).map(createMatchItem);
+  const partialItems = matches.filter((match) => match.missingCount > 0).map(createMatchItem);
+  return [
+    { key: "complete", title: `Shows exactly this · ${completeItems.length}`, data: completeItems },
+    { key: "partial", title: `Shows this and more · ${partialItems.length}`, data: partialItems },
+  ].filter(hasItems);
+};
+
+export const getLookAlikeSections = (scene: VesselScene): VesselListSection[] => {
+  const data = findLookAlikeScenes(scene).map((lookAlike) => ({
+    scene: lookAlike,
+    subtitle: getBearingName(lookAlike.bearingDegrees),
+  }));
+  return [{ key: "look-alikes", title: "Could also be", data }].filter(hasItems);
+};
