@@ -1,0 +1,9 @@
+import type { Card } from "../types";
+import { CARD_DEFINITIONS, getCardDefinition } from "./definitions";
+import { sortForTeaching } from "./teaching-order";
+
+/** The whole library, in teaching order. */
+export const CARDS: readonly Card[] = sortForTeaching(CARD_DEFINITIONS.map(({ card }) => card));
+
+/** Throws when no card has the id. */
+export const getCard = (cardId: string): Card => getCardDefinition(cardId).card;
