@@ -12,6 +12,7 @@ const buttonVariants = cva("flex-row items-center justify-center gap-2 rounded-c
       secondary: "min-h-13 bg-muted px-4 py-2",
       destructive: "min-h-13 bg-destructive px-4 py-2",
       night: "min-h-13 bg-white px-4 py-2",
+      "night-quiet": "min-h-13 border border-night-border bg-night/80 px-4 py-2",
       link: "min-h-11 min-w-11",
     },
     isDimmed: { true: "opacity-50" },
@@ -23,10 +24,11 @@ const CONTENT_TONES = {
   secondary: "foreground",
   destructive: "primary-foreground",
   night: "night",
+  "night-quiet": "night-muted",
   link: "primary",
 } as const;
 
-interface ButtonProps extends Omit<TouchableProps, "children"> {
+export interface ButtonProps extends Omit<TouchableProps, "children"> {
   label: string;
   icon?: LucideIcon;
   variant?: keyof typeof CONTENT_TONES;

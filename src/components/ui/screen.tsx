@@ -1,7 +1,15 @@
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
 import { type ReactElement, type ReactNode, type Ref, useContext } from "react";
-import { ScrollView, View } from "react-native";
+import { ScrollView, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+export const GUTTER = 16;
+const MAX_WIDTH = 560;
+
+/** Returns the width between the gutters of a Screen. */
+export function useContentWidth(): number {
+  return Math.min(useWindowDimensions().width, MAX_WIDTH) - 2 * GUTTER;
+}
 
 interface ScreenProps {
   /** Stays above the content. */
@@ -29,7 +37,7 @@ export function Screen({
       className="flex-1 items-center bg-background"
       style={{ paddingTop: insets.top, paddingBottom: hasTabBar ? 0 : insets.bottom }}
     >
-      <View className="w-full max-w-[560px] flex-1">
+      <View className="w-full flex-1" style={{ maxWidth: MAX_WIDTH }}>
         {header}
         {isScrollable ? (
           <ScrollView

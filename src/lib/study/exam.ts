@@ -1,3 +1,4 @@
+import { differenceInSeconds } from "date-fns/differenceInSeconds";
 import type { Card } from "@/content/types";
 import { shuffleItems } from "./random";
 import type { ExamScope, RandomSource } from "./types";
@@ -45,4 +46,9 @@ export function selectExamCards(
     EXAM_QUESTION_COUNT - selectedDayCards.length
   );
   return shuffleItems([...selectedDayCards, ...selectedNightCards], random);
+}
+
+/** Returns 0 when the device's clock was set back to before `startedAt`. */
+export function getElapsedSeconds(startedAt: Date, now: Date): number {
+  return Math.max(differenceInSeconds(now, startedAt), 0);
 }

@@ -1,0 +1,31 @@
+import { type NavigationAction, useNavigation, usePreventRemove } from "@react-navigation/native";
+import { type ReactElement, useState } from "react";
+import { Button } from "@/components/ui/button";
+import { Sheet } from "@/components/ui/sheet";
+import { Text } from "@/components/ui/text";
+
+/** Asks for confirmation before the screen is removed, by its button or by Android back. */
+export function LeaveExamSheet({ isEnabled }: { isEnabled: boolean }): ReactElement {
+  const navigation = useNavigation();
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  usePreventRemove(isEnabled, ({ data }) => setBlockedAction(data.action));
+  const closeSheet = (): void => setBlockedAction(null);
+  const leaveExam = (): void => {
+    closeSheet();
+    if (blockedAction) {
+      navigation.dispatch(blockedAction);
+    }
+  };
+  return (
+    <Sheet isOpen={blockedAction !== null} onClose={closeSheet}>
+      <Text role="heading" variant="heading">
+        Leave the exam?
+      </Text>
+      <Text className="pb-2" tone="muted-foreground">
+        Your answers so far will not be marked or saved.
+      </Text>
+      <Button label="Leave exam" onPress={leaveExam} variant="destructive" />
+      <Button label="Keep going" onPress={closeSheet} variant="secondary" />
+    </Sheet>
+  );
+}

@@ -1,0 +1,45 @@
+import type { ReactElement } from "react";
+import { useWindowDimensions, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { SceneView } from "@/components/artwork/SceneView";
+import type { BearingSector } from "@/content/types";
+import type { Question } from "@/lib/cards/question";
+
+const BEARING_LABELS: Readonly<Record<BearingSector, string>> = {
+  ahead: "Seen from ahead",
+  astern: "Seen from astern",
+  port: "Seen from her port side",
+  starboard: "Seen from her starboard side",
+};
+
+const MIN_HEIGHT = 200;
+const MAX_HEIGHT = 380;
+/** The header, the question and four options, at a font scale of 1. */
+const TEXT_HEIGHT = 410;
+
+interface QuestionArtworkProps {
+  question: Question;
+  isRevealed: boolean;
+  /** The height of a footer that is on screen together with the options. */
+  footerHeight?: number;
+}
+
+/** Takes the height that the question and its options leave. */
+export function QuestionArtwork({
+  question: { card, scene },
+  isRevealed,
+  footerHeight = 0,
+}: QuestionArtworkProps): ReactElement {
+  const { height, fontScale } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const freeHeight = height - insets.top - insets.bottom - footerHeight - TEXT_HEIGHT * fontScale;
+  return (
+    <View style={{ height: Math.round(Math.min(Math.max(freeHeight, MIN_HEIGHT), MAX_HEIGHT)) }}>
+      <SceneView
+        isRevealed={isRevealed}
+        label={card.layer === 4 && card.bearing ? BEARING_LABELS[card.bearing] : undefined}
+        scene={scene}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,74 @@
+import { DarkTheme, DefaultTheme, NavigationContainer, type Theme } from "@react-navigation/native";
+import {
+  createNativeStackNavigator,
+  type NativeStackNavigationOptions,
+} from "@react-navigation/native-stack";
+import { StatusBar } from "expo-status-bar";
+import { type ReactElement, useMemo } from "react";
+import { useColorScheme } from "react-native";
+import { useColorToken } from "@/hooks/useColorToken";
+import { useTodayRefresh } from "@/hooks/useTodayRefresh";
+import { useSettings } from "@/lib/store/settings";
+import { CategoryScreen } from "@/screens/CategoryScreen";
+import { ExamResultScreen } from "@/screens/ExamResultScreen";
+import { ExamScreen } from "@/screens/ExamScreen";
+import { ExamSetupScreen } from "@/screens/ExamSetupScreen";
+import { OnboardingScreen } from "@/screens/OnboardingScreen";
+import { SessionScreen } from "@/screens/SessionScreen";
+import { SummaryScreen } from "@/screens/SummaryScreen";
+import type { StackParamList } from "./routes";
+import { TabNavigator } from "./TabNavigator";
+
+const Stack = createNativeStackNavigator<StackParamList>();
+
+/** The back-swipe is off so that it cannot take over a drag on the artwork. */
+const QUESTION_OPTIONS: NativeStackNavigationOptions = {
+  animation: "fade_from_bottom",
+  gestureEnabled: false,
+};
+
+function useNavigationTheme(): Theme {
+  const baseTheme = useColorScheme() === "dark" ? DarkTheme : DefaultTheme;
+  const background = useColorToken("background");
+  const card = useColorToken("surface");
+  const border = useColorToken("border");
+  const primary = useColorToken("primary");
+  return useMemo(
+    () => ({ ...baseTheme, colors: { ...baseTheme.colors, background, card, border, primary } }),
+    [baseTheme, background, card, border, primary]
+  );
+}
+
+export function RootNavigator(): ReactElement {
+  const isOnboarding = useSettings().association === null;
+  const theme = useNavigationTheme();
+  useTodayRefresh();
+  return (
+    <NavigationContainer documentTitle={{ enabled: false }} theme={theme}>
+      <StatusBar style={isOnboarding ? "light" : "auto"} />
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {isOnboarding ? (
+          <Stack.Screen component={OnboardingScreen} name="Onboarding" />
+        ) : (
+          <>
+            <Stack.Screen component={TabNavigator} name="Tabs" options={{ animation: "fade" }} />
+            <Stack.Screen component={SessionScreen} name="Session" options={QUESTION_OPTIONS} />
+            <Stack.Screen
+              component={SummaryScreen}
+              name="Summary"
+              options={{ animation: "fade" }}
+            />
+            <Stack.Screen component={CategoryScreen} name="Category" />
+            <Stack.Screen component={ExamSetupScreen} name="ExamSetup" />
+            <Stack.Screen component={ExamScreen} name="Exam" options={QUESTION_OPTIONS} />
+            <Stack.Screen
+              component={ExamResultScreen}
+              name="ExamResult"
+              options={{ animation: "fade" }}
+            />
+          </>
+        )}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}
