@@ -8,6 +8,7 @@ interface ErrorBoundaryState {
 }
 
 /** Sits inside the store provider, so remounting `children` keeps the records and queued writes. */
+// biome-ignore lint/style/useReactFunctionComponents: only a class can be an error boundary.
 export class ErrorBoundary extends Component<{ children: ReactNode }, ErrorBoundaryState> {
   state: ErrorBoundaryState = { hasError: false };
 
