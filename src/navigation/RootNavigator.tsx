@@ -9,7 +9,9 @@ import { useColorScheme } from "react-native";
 import { useColorToken } from "@/hooks/useColorToken";
 import { useTodayRefresh } from "@/hooks/useTodayRefresh";
 import { useSettings } from "@/lib/store/settings";
+import { AboutScreen } from "@/screens/AboutScreen";
 import { CategoryScreen } from "@/screens/CategoryScreen";
+import { CertificationScreen } from "@/screens/CertificationScreen";
 import { ExamResultScreen } from "@/screens/ExamResultScreen";
 import { ExamScreen } from "@/screens/ExamScreen";
 import { ExamSetupScreen } from "@/screens/ExamSetupScreen";
@@ -59,6 +61,8 @@ export function RootNavigator(): ReactElement {
               options={{ animation: "fade" }}
             />
             <Stack.Screen component={CategoryScreen} name="Category" />
+            <Stack.Screen component={CertificationScreen} name="Certification" />
+            <Stack.Screen component={AboutScreen} name="About" />
             <Stack.Screen component={ExamSetupScreen} name="ExamSetup" />
             <Stack.Screen component={ExamScreen} name="Exam" options={QUESTION_OPTIONS} />
             <Stack.Screen

@@ -5,11 +5,13 @@ import {
 import type { LucideIcon } from "lucide-react-native";
 import ChartNoAxesColumn from "lucide-react-native/icons/chart-no-axes-column";
 import House from "lucide-react-native/icons/house";
+import Settings from "lucide-react-native/icons/settings";
 import type { ReactElement } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useColorToken } from "@/hooks/useColorToken";
 import { HomeScreen } from "@/screens/HomeScreen";
 import { ProgressScreen } from "@/screens/ProgressScreen";
+import { SettingsScreen } from "@/screens/SettingsScreen";
 import type { TabParamList } from "./routes";
 
 const TAB_BAR_HEIGHT = 58;
@@ -44,6 +46,11 @@ export function TabNavigator(): ReactElement {
         component={ProgressScreen}
         name="Progress"
         options={createTabOptions(ChartNoAxesColumn)}
+      />
+      <Tabs.Screen
+        component={SettingsScreen}
+        name="Settings"
+        options={createTabOptions(Settings)}
       />
     </Tabs.Navigator>
   );

@@ -20,6 +20,8 @@ export type StackParamList = {
   ExamSetup: { categoryId: CategoryId } | undefined;
   Exam: undefined;
   ExamResult: undefined;
+  Certification: undefined;
+  About: undefined;
   Vessels: undefined;
   Vessel: { configurationId: string; bearingDegrees?: number; timeOfDay?: TimeOfDay };
   Identify: undefined;
