@@ -2,15 +2,8 @@ import type { ReactElement } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SceneView } from "@/components/artwork/SceneView";
-import type { BearingSector } from "@/content/types";
+import { BEARING_LABELS } from "@/content/cards/pictures";
 import type { Question } from "@/lib/cards/question";
-
-const BEARING_LABELS: Readonly<Record<BearingSector, string>> = {
-  ahead: "Seen from ahead",
-  astern: "Seen from astern",
-  port: "Seen from her port side",
-  starboard: "Seen from her starboard side",
-};
 
 const MIN_HEIGHT = 200;
 const MAX_HEIGHT = 380;
@@ -34,7 +27,10 @@ export function QuestionArtwork({
   const insets = useSafeAreaInsets();
   const freeHeight = height - insets.top - insets.bottom - footerHeight - TEXT_HEIGHT * fontScale;
   return (
-    <View style={{ height: Math.round(Math.min(Math.max(freeHeight, MIN_HEIGHT), MAX_HEIGHT)) }}>
+    <View
+      style={{ height: Math.round(Math.min(Math.max(freeHeight, MIN_HEIGHT), MAX_HEIGHT)) }}
+      testID={`card:${card.id}`}
+    >
       <SceneView
         isRevealed={isRevealed}
         label={card.layer === 4 && card.bearing ? BEARING_LABELS[card.bearing] : undefined}

@@ -36,7 +36,7 @@ function AnswerCaption({ termKey, isCorrect }: AnswerCaptionProps): ReactElement
 
 function ScenePicture({ scene, size }: { scene: Scene; size: number }): ReactElement {
   return (
-    <View accessible aria-label={describeScene(scene)} role="img">
+    <View accessible aria-label={describeScene(scene)} role="img" testID="comparison-picture">
       <SceneThumbnail height={size} isRevealed scene={scene} width={size} />
     </View>
   );

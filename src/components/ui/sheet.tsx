@@ -78,6 +78,8 @@ function SheetPanel({ isOpen, onClose, size, children }: SheetProps): ReactEleme
         borderBottomLeftRadius: 0,
         borderBottomRightRadius: 0,
       }}
+      // Content panning resets the scroll offset while the sheet opens.
+      enableContentPanningGesture={!isTall}
       enableDynamicSizing={!isTall}
       enablePanDownToClose
       handleIndicatorStyle={{ backgroundColor: handleColor, opacity: 0.4, width: 36 }}

@@ -1,0 +1,42 @@
+import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { App } from "@/App";
+import { TAP_GUARD_MS } from "@/hooks/useTapGuard";
+import { createStandIns } from "../../dev/createStandIns";
+import { createSettings, NOW } from "./factories";
+
+/** Advances the fake timers, which runs queued writes and ends tap guards and sheet animations. */
+export async function advanceTime(durationMs = TAP_GUARD_MS) {
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+/** Mounts the app on `standIns` under fake timers, and waits until it has loaded. */
+export async function launchApp(standIns) {
+  jest.useFakeTimers();
+  render(<App services={standIns} />);
+  await advanceTime(0);
+  await advanceTime();
+  return standIns;
+}
+
+/** Launches the app at NOW for an onboarded user with the records in `data`. Returns the stand-ins. */
+export function renderApp(data = {}) {
+  return launchApp(createStandIns({ data: { settings: createSettings(), ...data }, now: NOW }));
+}
+
+export async function pressElement(element) {
+  fireEvent.press(element);
+  await advanceTime();
+}
+
+export function pressText(text) {
+  return pressElement(screen.getByText(text));
+}
+
+export function pressButton(name) {
+  return pressElement(screen.getByRole("button", { name }));
+}
+
+/** A tab's role is "button" on iOS and "tab" on Android. */
+export function openTab(name) {
+  return pressElement(screen.getByRole(/^(button|tab)$/, { name: new RegExp(`^${name}(,|$)`) }));
+}

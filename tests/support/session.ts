@@ -1,0 +1,40 @@
+import { screen } from "@testing-library/react-native";
+import { CARDS, getCard } from "@/content/cards";
+import { getTerm } from "@/lib/terms/format-text";
+import { DEFAULT_TERM_SET } from "@/lib/terms/term-sets";
+import { createProgressByCardId } from "./factories";
+import { pressButton, pressText } from "./render-app";
+
+export const getDefaultTerm = (termKey) => getTerm(DEFAULT_TERM_SET, termKey);
+
+export function getCurrentCard() {
+  return getCard(screen.getByTestId(/^card:/).props.testID.replace("card:", ""));
+}
+
+/** Presses the right option or the first distractor of the card on screen. Returns the card. */
+export async function answerCard(isCorrect) {
+  const card = getCurrentCard();
+  await pressButton(getDefaultTerm(isCorrect ? card.answerTermKey : card.distractorTermKeys[0]));
+  return card;
+}
+
+/** Answers one card for each of `results`, closing the Rule panel and pressing Next after each. */
+export async function answerCards(results) {
+  const answeredCards = [];
+  for (const isCorrect of results) {
+    answeredCards.push(await answerCard(isCorrect));
+    if (screen.queryByText("Got it")) {
+      await pressText("Got it");
+    }
+    await pressText("Next");
+  }
+  return answeredCards;
+}
+
+/** Returns progress in which `dueCards` are due, with `overrides`, and no other card is due or new. */
+export function createDueProgress(dueCards, overrides = {}) {
+  return {
+    ...createProgressByCardId(CARDS, { dueAt: "2027-03-20" }),
+    ...createProgressByCardId(dueCards, overrides),
+  };
+}
