@@ -28,7 +28,7 @@ test("a new user studies 20 cards and finds her progress after a reload", async 
 });
 
 test("a session completes with the network cut, without an error", async ({ page, context }) => {
-  const pageErrors = [];
+  const pageErrors: string[] = [];
   page.on("pageerror", (error) => pageErrors.push(error.message));
   await openApp(page, "scenario=fresh");
   await completeOnboarding(page);

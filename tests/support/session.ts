@@ -1,5 +1,6 @@
 import { screen } from "@testing-library/react-native";
 import { CARDS, getCard } from "@/content/cards";
+import type { Card } from "@/content/types";
 import { getTerm } from "@/lib/terms/format-text";
 import { DEFAULT_TERM_SET } from "@/lib/terms/term-sets";
 import { createProgressByCardId } from "./factories";
@@ -20,7 +21,7 @@ export async function answerCard(isCorrect) {
 
 /** Answers one card for each of `results`, closing the Rule panel and pressing Next after each. */
 export async function answerCards(results) {
-  const answeredCards = [];
+  const answeredCards: Card[] = [];
   for (const isCorrect of results) {
     answeredCards.push(await answerCard(isCorrect));
     if (screen.queryByText("Got it")) {
