@@ -12,21 +12,21 @@ export const CATEGORIES_BY_ID: Readonly<Record<CategoryId, Category>> = {
     id: "power-driven",
     name: "Power-driven",
     shortName: "Power",
-    ruleIds: ["R23", "R24", "R31"],
+    ruleIds: ["R23", "R21", "R24", "R31"],
     configurationId: "power-50m-or-more",
   },
   sailing: {
     id: "sailing",
     name: "Sailing and oars",
     shortName: "Sail",
-    ruleIds: ["R25"],
+    ruleIds: ["R25", "R23"],
     configurationId: "sailing-red-over-green",
   },
   "air-cushion": {
     id: "air-cushion",
     name: "Air-cushion and WIG craft",
     shortName: "Hover",
-    ruleIds: ["R23", "R31"],
+    ruleIds: ["R23", "R21", "R31"],
     configurationId: "air-cushion-under-50m",
   },
   towing: {
@@ -47,7 +47,7 @@ export const CATEGORIES_BY_ID: Readonly<Record<CategoryId, Category>> = {
     id: "fishing",
     name: "Fishing",
     shortName: "Fish",
-    ruleIds: ["R26", "AII"],
+    ruleIds: ["R26", "AII", "R3"],
     configurationId: "fishing-making-way",
   },
   "not-under-command": {

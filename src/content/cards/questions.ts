@@ -11,4 +11,6 @@ export const QUESTIONS = {
   identity: "What vessel is this?",
   /** For a picture that a vessel outside the answer also shows. */
   possibility: "Which of these could she be?",
+  /** For a stationary vessel whose lights match those of one that is seen from astern. */
+  possibilityWithoutSidelight: "No sidelight shows from here. Which of these could she be?",
 };

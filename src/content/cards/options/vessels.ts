@@ -38,10 +38,13 @@ export const VESSEL_OPTIONS = {
   sailing: defineKind("{SailingVessel}, engine off", "sailing"),
   "motor-sailing": defineKind("{MotorSailing}", "motor-sailing"),
   oars: defineKind("Boat under oars", "oars"),
+  dinghy: defineOption("Dinghy under sail or oars", { kinds: ["sailing-torch", "oars"] }),
   "air-cushion": defineKind("Air-cushion vessel", "air-cushion"),
   wig: defineKind("Wing-in-ground craft", "wig"),
   towing: defineOption("Towing astern", { kinds: TOWING_ASTERN }),
   pushing: defineOption("Pushing or towing alongside", { kinds: ["pushing", "towing-alongside"] }),
+  towed: defineOption("Vessel being towed", { kinds: ["towed", "towed-long"] }),
+  pushed: defineKind("Barge being pushed ahead", "pushed"),
   submerged: defineOption("Partly submerged tow", { kinds: ["submerged", "submerged-long"] }),
   trawling: defineKind("Trawling", "trawling"),
   fishing: defineKind(FISHING, "fishing"),
@@ -135,8 +138,8 @@ export const VESSEL_OPTIONS = {
   "aground-large": defineLarge("Aground", "aground"),
 
   // Tows.
-  "short-tow": defineOption("Towing, tow up to {200 m}", { kinds: SHORT_TOW }),
-  "long-tow": defineKind("Towing, tow over {200 m}", "long-tow"),
+  "short-tow": defineOption("Tug with a tow up to {200 m}", { kinds: SHORT_TOW }),
+  "long-tow": defineKind("Tug with a tow over {200 m}", "long-tow"),
   "short-tow-small": defineOption("Tug under {50 m}, tow up to {200 m}", {
     kinds: SHORT_TOW,
     size: "small",
@@ -152,9 +155,6 @@ export const VESSEL_OPTIONS = {
   "long-tow-large": defineOption("Tug probably {50 m} or more, tow over {200 m}", {
     kinds: ["long-tow"],
     size: "large",
-  }),
-  "part-of-long-tow": defineOption("Part of a tow over {200 m}", {
-    kinds: ["long-tow", "towed-long"],
   }),
   "submerged-long-tow": defineKind("Partly submerged, in a tow over {200 m}", "submerged-long"),
   "ram-towing": defineOption("Towing, restricted in ability to {manoeuvre}", {

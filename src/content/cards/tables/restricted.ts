@@ -144,7 +144,7 @@ export const RESTRICTED_CARDS = defineCards("restricted", {
       configurationId: "restricted-under-50m-at-anchor",
       citation: "27(b)(iv)",
       answer: "ram-anchored-small",
-      question: QUESTIONS.possibility,
+      question: QUESTIONS.possibilityWithoutSidelight,
       views: {
         starboard: {
           distractors: ["ram-anchored-large", "aground-small", "pilot-anchored-small"],

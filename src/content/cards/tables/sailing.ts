@@ -29,7 +29,7 @@ export const SAILING_CARDS = defineCards("sailing", {
       id: "sailing-tricolor-limit",
       citation: "25(b)",
       picture: showNight("sailing-tricolor", "ahead"),
-      question: "She sails with a {tricolour} at the top of her mast. What is the length limit?",
+      question: "She sails with a {tricolour} at the mast top. What is the length limit?",
       answerText: "Under {20 m}",
       distractorTexts: ["Under {7 m}", "Under {12 m}", "Under {50 m}"],
       explanation:
@@ -58,6 +58,17 @@ export const SAILING_CARDS = defineCards("sailing", {
       ],
       explanation:
         "Keep a white {torch} or lantern at hand, and show it in time to prevent a collision.",
+    },
+    {
+      id: "dinghy-torch",
+      deck: "advanced",
+      citation: "25(d)",
+      picture: showNight("sailing-under-7m-torch", "port"),
+      question: "A low white is switched on as you come near. What could it be?",
+      answer: "dinghy",
+      distractors: ["pilot", "any-fishing", "towing"],
+      explanation:
+        "A sailing dinghy or a rowing boat may be dark until she shows a {torch}. Keep a sharp lookout.",
     },
     {
       id: "oars-sidelights",

@@ -1,0 +1,40 @@
+import { CARDS, getCard } from "@/content/cards";
+import { getCouldAlsoBe } from "./look-alikes";
+import { getCardThumbnailScene } from "./scenes";
+
+const getNames = (cardId) =>
+  getCouldAlsoBe(getCard(cardId), getCardThumbnailScene(getCard(cardId)));
+
+it("names a different vessel with the same lights", () => {
+  expect(getNames("nuc-making-way-astern")).toEqual(["Vessel aground"]);
+});
+
+it("says when the look-alike must be seen from astern", () => {
+  expect(getNames("aground-small-starboard")).toEqual([
+    "Vessel not under command seen from astern",
+  ]);
+});
+
+it("says when the look-alike is the same vessel at anchor", () => {
+  expect(getNames("pilot-underway-astern")).toEqual(["Pilot vessel at anchor"]);
+});
+
+it("lists the variants of one vessel under one name", () => {
+  expect(getNames("short-tow-small-port")).toEqual(["Tug pushing ahead"]);
+});
+
+it("leaves out the vessels that the answer names", () => {
+  expect(getNames("trawling-stopped-starboard")).toEqual([]);
+});
+
+it("leaves out the vessels that the question rules out", () => {
+  expect(getNames("short-tow-signal")).toEqual([]);
+});
+
+it("names nothing when the answer is not a vessel", () => {
+  expect(getNames("heading-green-only")).toEqual([]);
+});
+
+it("names at most four vessels", () => {
+  expect(Math.max(...CARDS.map(({ id }) => getNames(id).length))).toBe(4);
+});
