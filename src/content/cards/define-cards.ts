@@ -9,6 +9,8 @@ import type { ConfigurationId } from "./vessel-traits";
 
 type Triple<Item> = readonly [Item, Item, Item];
 
+export type Term = readonly [termKey: string, template: string];
+
 interface BaseRow {
   id: string;
   /** Defaults to "entry". */
@@ -57,41 +59,22 @@ export interface CardDefinition {
   card: Card;
   picture: Picture;
   premise?: VesselFilter;
-  /** The templates that only this card uses, by term key. */
-  terms: Record<string, string>;
+  /** The templates that only this card uses. */
+  terms: readonly Term[];
 }
 
-function defineOptions(row: Row): {
-  answerTermKey: string;
-  distractorTermKeys: Triple<string>;
-  terms: Record<string, string>;
-} {
+function getOptionTermKeys(row: Row): readonly [string, string, string, string] {
   if ("answer" in row) {
-    const [first, second, third] = row.distractors;
-    return {
-      answerTermKey: getOptionTermKey(row.answer),
-      distractorTermKeys: [
-        getOptionTermKey(first),
-        getOptionTermKey(second),
-        getOptionTermKey(third),
-      ],
-      terms: {},
-    };
+    const { answer, distractors } = row;
+    return [
+      getOptionTermKey(answer),
+      getOptionTermKey(distractors[0]),
+      getOptionTermKey(distractors[1]),
+      getOptionTermKey(distractors[2]),
+    ];
   }
-  const answerTermKey = `answer.${row.id}`;
   const prefix = `distractor.${row.id}`;
-  const keys = [`${prefix}.1`, `${prefix}.2`, `${prefix}.3`] as const;
-  const [first, second, third] = row.distractorTexts;
-  return {
-    answerTermKey,
-    distractorTermKeys: keys,
-    terms: {
-      [answerTermKey]: row.answerText,
-      [keys[0]]: first,
-      [keys[1]]: second,
-      [keys[2]]: third,
-    },
-  };
+  return [`answer.${row.id}`, `${prefix}.1`, `${prefix}.2`, `${prefix}.3`];
 }
 
 function defineCard(
@@ -101,11 +84,21 @@ function defineCard(
   bearing: BearingSector | null = null
 ): CardDefinition {
   const { id, picture, citation } = row;
-  const { answerTermKey, distractorTermKeys, terms } = defineOptions(row);
+  const [answerTermKey, ...distractorTermKeys] = getOptionTermKeys(row);
   const questionKey = `question.${id}`;
   const explanationKey = `explanation.${id}`;
-  terms[questionKey] = row.question;
-  terms[explanationKey] = row.explanation;
+  const terms: Term[] = [
+    [questionKey, row.question],
+    [explanationKey, row.explanation],
+  ];
+  if ("answerText" in row) {
+    terms.push(
+      [answerTermKey, row.answerText],
+      [distractorTermKeys[0], row.distractorTexts[0]],
+      [distractorTermKeys[1], row.distractorTexts[1]],
+      [distractorTermKeys[2], row.distractorTexts[2]]
+    );
+  }
   return {
     card: {
       id,

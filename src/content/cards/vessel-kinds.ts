@@ -1,8 +1,8 @@
 /** The name templates that "Could also be" lists. Kinds that share a name are listed once. */
 export const VESSEL_KIND_NAMES = {
   power: "Power-driven vessel",
-  "slow-power": "Slow motor boat under {7 m}",
-  composite: "Pusher and barge rigidly joined",
+  "small-power": "Small motor boat",
+  composite: "Composite unit",
   seaplane: "Seaplane",
   "air-cushion": "Air-cushion vessel",
   wig: "Wing-in-ground craft",
@@ -42,13 +42,16 @@ export const VESSEL_KIND_NAMES = {
 
 export type VesselKind = keyof typeof VESSEL_KIND_NAMES;
 
+/** Stands for the many kinds that show a sternlight alone. */
+export const ANY_VESSEL_NAME = "Almost any vessel";
+
 /**
  * The wider kinds that each kind also belongs to. A dredger is restricted and power-driven, so an
  * option that says either is true of her. Fishing, pilot and not-under-command vessels count as
  * power-driven too, because most are.
  */
 export const PARENT_KINDS: Readonly<Partial<Record<VesselKind, readonly VesselKind[]>>> = {
-  "slow-power": ["power"],
+  "small-power": ["power"],
   composite: ["power", "pushing"],
   seaplane: ["power"],
   "air-cushion": ["power"],

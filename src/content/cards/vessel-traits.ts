@@ -8,14 +8,14 @@ export type Size = "small" | "large" | "any";
 
 export type VesselTraits = readonly [kind: VesselKind, motion: Motion, size: Size];
 
-/** Options select configurations by these traits. An option's first match is its illustration. */
+/** Options select configurations by these traits. The more common vessel comes first. */
 export const TRAITS_BY_CONFIGURATION_ID = {
   "power-under-50m": ["power", "underway", "small"],
   "power-50m-or-more": ["power", "underway", "large"],
   "power-under-50m-second-masthead": ["power", "underway", "any"],
   "power-under-20m-combined-lantern": ["power", "underway", "small"],
-  "power-under-12m": ["power", "underway", "small"],
-  "power-under-7m": ["slow-power", "underway", "small"],
+  "power-under-12m": ["small-power", "underway", "small"],
+  "power-under-7m": ["small-power", "underway", "small"],
   "anchored-under-50m": ["anchored", "at-anchor", "small"],
   "anchored-50m-or-more": ["anchored", "at-anchor", "large"],
   "anchored-100m-or-more": ["anchored", "at-anchor", "large"],
@@ -23,8 +23,8 @@ export const TRAITS_BY_CONFIGURATION_ID = {
   "sailing-tricolor": ["sailing", "underway", "small"],
   "sailing-red-over-green": ["sailing", "underway", "any"],
   "sailing-under-7m-torch": ["sailing-torch", "underway", "small"],
-  "oars-torch": ["oars", "underway", "small"],
   "oars-sidelights": ["oars", "underway", "small"],
+  "oars-torch": ["oars", "underway", "small"],
   "motor-sailing": ["motor-sailing", "underway", "small"],
   "air-cushion-under-50m": ["air-cushion", "underway", "small"],
   "air-cushion-50m-or-more": ["air-cushion", "underway", "large"],

@@ -1,3 +1,4 @@
+import type { VesselFilter } from "@/content/cards/options/types";
 import type { Motion } from "@/content/cards/vessel-traits";
 import type { Scene, VesselScene } from "@/lib/colregs/types";
 import {
@@ -9,14 +10,16 @@ import {
 
 const isMoving = (motion: Motion): boolean => motion === "making-way" || motion === "underway";
 
-/** Ranks a candidate by how little else changes between the two pictures, kind first. */
-function scoreSimilarity(configurationId: string, scene: VesselScene): number {
+/** Ranks a candidate by how little changes between the pictures, apart from what the option says. */
+function scoreCandidate(configurationId: string, filter: VesselFilter, scene: VesselScene): number {
   const [kind, motion, size] = getVesselTraits(configurationId);
   const [sceneKind, sceneMotion, sceneSize] = getVesselTraits(scene.configurationId);
+  const changesSize = !filter.size && size !== sceneSize && size !== "any" && sceneSize !== "any";
   return (
-    Number(kind === sceneKind) * 4 +
+    Number(kind === sceneKind) * 8 +
+    Number(motion !== "at-anchor") * 4 +
     Number(isMoving(motion) === isMoving(sceneMotion)) * 2 +
-    Number(size === sceneSize && size !== "any")
+    Number(!changesSize)
   );
 }
 
@@ -29,9 +32,10 @@ export function getComparisonScene(scene: Scene, termKey: string): VesselScene |
   if (scene.kind === "arc" || !filter) {
     return null;
   }
+  const getScore = (candidateId: string): number => scoreCandidate(candidateId, filter, scene);
   const [configurationId] = listMatchingConfigurationIds(filter)
     .filter((candidateId) => namesConfiguration(candidateId, filter))
-    .sort((left, right) => scoreSimilarity(right, scene) - scoreSimilarity(left, scene));
+    .sort((left, right) => getScore(right) - getScore(left));
   const { timeOfDay, bearingDegrees } = scene;
   return configurationId ? { kind: "vessel", configurationId, timeOfDay, bearingDegrees } : null;
 }

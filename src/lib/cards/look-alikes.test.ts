@@ -19,6 +19,10 @@ it("says when the look-alike is the same vessel at anchor", () => {
   expect(getNames("pilot-underway-astern")).toEqual(["Pilot vessel at anchor"]);
 });
 
+it("lists the many vessels that show one white light from astern as one", () => {
+  expect(getNames("anchored-small-port")).toContain("Almost any vessel seen from astern");
+});
+
 it("lists the variants of one vessel under one name", () => {
   expect(getNames("short-tow-small-port")).toEqual(["Tug pushing ahead"]);
 });

@@ -1,12 +1,12 @@
 import { getCardDefinition } from "@/content/cards/definitions";
-import { VESSEL_KIND_NAMES } from "@/content/cards/vessel-kinds";
+import { ANY_VESSEL_NAME, VESSEL_KIND_NAMES } from "@/content/cards/vessel-kinds";
 import type { Card } from "@/content/types";
 import { findLookAlikeScenes, getSceneLights } from "@/lib/colregs/signature";
 import type { Scene, VesselScene } from "@/lib/colregs/types";
 import {
   getOptionFilter,
   getVesselTraits,
-  matchesFilter,
+  listMatchingConfigurationIds,
   namesConfiguration,
 } from "./vessel-filter";
 
@@ -21,12 +21,15 @@ function getLookAlikeName(lookAlike: VesselScene, scene: VesselScene): string {
   if (motion === "at-anchor") {
     return `${name} at anchor`;
   }
-  return showsSternlight(lookAlike) && !showsSternlight(scene) ? `${name} seen from astern` : name;
+  if (showsSternlight(lookAlike) && !showsSternlight(scene)) {
+    return `${getSceneLights(lookAlike).length === 1 ? ANY_VESSEL_NAME : name} seen from astern`;
+  }
+  return name;
 }
 
 /**
- * Returns name templates for a few vessels that show the same picture and that the card's answer
- * does not name. Vessels that contradict the answer come before special cases of it.
+ * Returns name templates for the most common vessels that show the same picture and that the
+ * card's answer does not name.
  */
 export function getCouldAlsoBe(card: Card, scene: Scene): string[] {
   const answerFilter = getOptionFilter(card.answerTermKey);
@@ -34,15 +37,12 @@ export function getCouldAlsoBe(card: Card, scene: Scene): string[] {
     return [];
   }
   const { premise = {} } = getCardDefinition(card.id);
-  const getRank = ({ configurationId }: VesselScene): number =>
-    Number(matchesFilter(configurationId, answerFilter));
-  const names = findLookAlikeScenes(scene)
-    .filter(
-      ({ configurationId }) =>
-        matchesFilter(configurationId, premise) &&
-        !namesConfiguration(configurationId, answerFilter)
-    )
-    .sort((left, right) => getRank(left) - getRank(right))
+  const lookAlikesById = new Map(
+    findLookAlikeScenes(scene).map((lookAlike) => [lookAlike.configurationId, lookAlike])
+  );
+  const names = listMatchingConfigurationIds(premise)
+    .filter((configurationId) => !namesConfiguration(configurationId, answerFilter))
+    .flatMap((configurationId) => lookAlikesById.get(configurationId) ?? [])
     .map((lookAlike) => getLookAlikeName(lookAlike, scene));
   const ownName = getLookAlikeName(scene, scene);
   return [...new Set(names)].filter((name) => name !== ownName).slice(0, MAX_NAME_COUNT);

@@ -2,11 +2,14 @@ import type { VesselKind } from "../vessel-kinds";
 import type { Motion } from "../vessel-traits";
 import type { Option, VesselFilter } from "./types";
 
+type Kinds = VesselKind | readonly VesselKind[];
+
 const UNDERWAY: readonly Motion[] = ["underway", "making-way", "stopped"];
 const MAKING_WAY: readonly Motion[] = ["making-way", "underway"];
 const NOT_MAKING_WAY: readonly Motion[] = ["stopped", "at-anchor", "underway"];
 const AT_ANCHOR: readonly Motion[] = ["at-anchor"];
 
+const POWER: readonly VesselKind[] = ["power", "small-power", "composite", "seaplane"];
 const TOWING_ASTERN: readonly VesselKind[] = ["short-tow", "long-tow"];
 const SHORT_TOW: readonly VesselKind[] = ["short-tow", "towing-alongside"];
 const DREDGING: readonly VesselKind[] = ["dredging-port", "dredging-starboard"];
@@ -21,45 +24,54 @@ const defineOption = (text: string, filter: VesselFilter): Option => ({
   claim: { type: "vessel", ...filter },
 });
 
-const defineKind = (text: string, kind: VesselKind, motions?: readonly Motion[]): Option =>
-  defineOption(text, { kinds: [kind], motions });
+const defineKind = (text: string, kinds: Kinds, motions?: readonly Motion[]): Option =>
+  defineOption(text, { kinds: [kinds].flat(), motions });
 
-const defineSmall = (text: string, kind: VesselKind, motions?: readonly Motion[]): Option =>
-  defineOption(`${text}, under {50 m}`, { kinds: [kind], motions, size: "small" });
+const defineSmall = (text: string, kinds: Kinds, motions?: readonly Motion[]): Option =>
+  defineOption(`${text}, under {50 m}`, { kinds: [kinds].flat(), motions, size: "small" });
 
 /** A shorter vessel may show the larger one's lights, so the text says "probably". */
-const defineLarge = (text: string, kind: VesselKind, motions?: readonly Motion[]): Option =>
-  defineOption(`${text}, probably {50 m} or more`, { kinds: [kind], motions, size: "large" });
+const defineLarge = (text: string, kinds: Kinds, motions?: readonly Motion[]): Option =>
+  defineOption(`${text}, probably {50 m} or more`, {
+    kinds: [kinds].flat(),
+    motions,
+    size: "large",
+  });
 
 /** Options that describe a vessel, grouped by level of detail. */
 export const VESSEL_OPTIONS = {
   // Status alone.
-  power: defineKind("Power-driven vessel", "power", UNDERWAY),
+  power: defineKind("Power-driven vessel", POWER, UNDERWAY),
   sailing: defineKind("{SailingVessel}, engine off", "sailing"),
   "motor-sailing": defineKind("{MotorSailing}", "motor-sailing"),
   oars: defineKind("Boat under oars", "oars"),
-  dinghy: defineOption("Dinghy under sail or oars", { kinds: ["sailing-torch", "oars"] }),
+  dinghy: defineKind("Dinghy under sail or oars", ["sailing-torch", "oars"]),
   "air-cushion": defineKind("Air-cushion vessel", "air-cushion"),
   wig: defineKind("Wing-in-ground craft", "wig"),
-  towing: defineOption("Towing astern", { kinds: TOWING_ASTERN }),
-  pushing: defineOption("Pushing or towing alongside", { kinds: ["pushing", "towing-alongside"] }),
-  towed: defineOption("Vessel being towed", { kinds: ["towed", "towed-long"] }),
+  towing: defineKind("Towing astern", TOWING_ASTERN),
+  pushing: defineKind("Pushing or towing alongside", ["pushing", "towing-alongside"]),
+  towed: defineKind("Vessel being towed", ["towed", "towed-long"]),
   pushed: defineKind("Barge being pushed ahead", "pushed"),
-  submerged: defineOption("Partly submerged tow", { kinds: ["submerged", "submerged-long"] }),
+  submerged: defineKind("Partly submerged tow", ["submerged", "submerged-long"]),
   trawling: defineKind("Trawling", "trawling"),
   fishing: defineKind(FISHING, "fishing"),
-  "any-fishing": defineOption("Fishing or trawling", {
-    kinds: ["fishing", "trawling", "shooting", "hauling", "net-fast", "purse-seining"],
-  }),
+  "any-fishing": defineKind("Fishing or trawling", [
+    "fishing",
+    "trawling",
+    "shooting",
+    "hauling",
+    "net-fast",
+    "purse-seining",
+  ]),
   gear: defineKind("Fishing, gear out over {150 m}", "outlying-gear"),
   purse: defineKind("Purse seining, hampered by gear", "purse-seining"),
   shooting: defineKind("Trawling, shooting her nets", "shooting"),
   hauling: defineKind("Trawling, hauling her nets", "hauling"),
   "net-fast": defineKind("Trawling, net caught fast", "net-fast"),
   nuc: defineKind("Not under command", "nuc"),
-  ram: defineKind(RAM, "ram"),
+  ram: defineKind(RAM, ["ram", "ram-short-tow", "ram-long-tow"]),
   diving: defineKind("Small vessel with divers down", "diving"),
-  dredging: defineOption("Dredging or underwater work, one side obstructed", { kinds: DREDGING }),
+  dredging: defineKind("Dredging or underwater work, one side obstructed", DREDGING),
   mines: defineKind("Clearing mines", "mines"),
   cbd: defineKind(CBD, "cbd"),
   pilot: defineKind("Pilot vessel on duty", "pilot"),
@@ -71,7 +83,7 @@ export const VESSEL_OPTIONS = {
   stopped: defineOption("{Underway}, but stopped", { motions: ["stopped", "underway"] }),
 
   // Status and motion.
-  "power-underway": defineKind("Power-driven, {underway}", "power", UNDERWAY),
+  "power-underway": defineKind("Power-driven, {underway}", POWER, UNDERWAY),
   "sailing-underway": defineKind("{SailingVessel} {underway}, engine off", "sailing"),
   "trawling-making-way": defineKind("Trawling, making way", "trawling", MAKING_WAY),
   "trawling-stopped": defineKind("Trawling, not making way", "trawling", NOT_MAKING_WAY),
@@ -94,14 +106,8 @@ export const VESSEL_OPTIONS = {
   "ram-making-way": defineKind(`${RAM}, making way`, "ram", MAKING_WAY),
   "ram-stopped": defineKind(`${RAM}, not making way`, "ram", NOT_MAKING_WAY),
   "ram-anchored": defineKind(`${RAM}, at anchor`, "ram", AT_ANCHOR),
-  "dredging-making-way": defineOption(`${DREDGER}, making way`, {
-    kinds: DREDGING,
-    motions: MAKING_WAY,
-  }),
-  "dredging-stopped": defineOption(`${DREDGER}, not making way`, {
-    kinds: DREDGING,
-    motions: NOT_MAKING_WAY,
-  }),
+  "dredging-making-way": defineKind(`${DREDGER}, making way`, DREDGING, MAKING_WAY),
+  "dredging-stopped": defineKind(`${DREDGER}, not making way`, DREDGING, NOT_MAKING_WAY),
   "mines-underway": defineKind("Clearing mines, {underway}", "mines", UNDERWAY),
   "mines-anchored": defineKind("Clearing mines, at anchor", "mines", AT_ANCHOR),
   "cbd-underway": defineKind(`${CBD}, {underway}`, "cbd"),
@@ -109,8 +115,8 @@ export const VESSEL_OPTIONS = {
   "pilot-anchored": defineKind("Pilot vessel on duty, at anchor", "pilot", AT_ANCHOR),
 
   // Status and size.
-  "power-small": defineSmall("Power-driven", "power", UNDERWAY),
-  "power-large": defineLarge("Power-driven", "power", UNDERWAY),
+  "power-small": defineSmall("Power-driven", POWER, UNDERWAY),
+  "power-large": defineLarge("Power-driven", POWER, UNDERWAY),
   "air-cushion-small": defineSmall("Air-cushion vessel", "air-cushion"),
   "air-cushion-large": defineLarge("Air-cushion vessel", "air-cushion"),
   "wig-small": defineSmall("Wing-in-ground craft", "wig"),
@@ -138,7 +144,7 @@ export const VESSEL_OPTIONS = {
   "aground-large": defineLarge("Aground", "aground"),
 
   // Tows.
-  "short-tow": defineOption("Tug with a tow up to {200 m}", { kinds: SHORT_TOW }),
+  "short-tow": defineKind("Tug with a tow up to {200 m}", SHORT_TOW),
   "long-tow": defineKind("Tug with a tow over {200 m}", "long-tow"),
   "short-tow-small": defineOption("Tug under {50 m}, tow up to {200 m}", {
     kinds: SHORT_TOW,
@@ -157,9 +163,10 @@ export const VESSEL_OPTIONS = {
     size: "large",
   }),
   "submerged-long-tow": defineKind("Partly submerged, in a tow over {200 m}", "submerged-long"),
-  "ram-towing": defineOption("Towing, restricted in ability to {manoeuvre}", {
-    kinds: ["ram-short-tow", "ram-long-tow"],
-  }),
+  "ram-towing": defineKind("Towing, restricted in ability to {manoeuvre}", [
+    "ram-short-tow",
+    "ram-long-tow",
+  ]),
   "ram-short-tow": defineKind("Restricted, with a tow up to {200 m}", "ram-short-tow"),
   "ram-long-tow": defineKind("Restricted, with a tow over {200 m}", "ram-long-tow"),
   "unrestricted-short-tow": defineOption("Not restricted, with a tow up to {200 m}", {
