@@ -10,9 +10,9 @@ export const VESSEL_BOX: Size = { width: 306, height: 226 };
 export const SMALLEST_CARD_SIZE: Size = { width: 288, height: 200 };
 
 /** Near objects are drawn lower by this much for each unit of depth, so that decks show. */
-export const WATERLINE_TILT = 0.12;
+const WATERLINE_TILT = 0.12;
 /** The tilt falls to zero at this height, so that it never distorts a stack. */
-export const LEVEL_HEIGHT_UNITS = 110;
+const LEVEL_HEIGHT_UNITS = 110;
 
 const HORIZON_HEIGHT_UNITS = 34;
 const LIGHT_RADIUS_UNITS = 5.6;
@@ -119,15 +119,19 @@ export function getDirection(bearingDegrees: number): Direction {
   return { sine: Math.sin(radians), cosine: Math.cos(radians) };
 }
 
+export function getTilt(height: number): number {
+  "worklet";
+  return height < LEVEL_HEIGHT_UNITS ? WATERLINE_TILT * (1 - height / LEVEL_HEIGHT_UNITS) : 0;
+}
+
 /** Projects a position in drawing units. Seen from ahead, starboard is on the left. */
 export function projectPosition(frame: Frame, direction: Direction, position: Position): Point {
   "worklet";
   const { x, y, z } = position;
   const { sine, cosine } = direction;
-  const tilt = z < LEVEL_HEIGHT_UNITS ? WATERLINE_TILT * (1 - z / LEVEL_HEIGHT_UNITS) : 0;
   return {
     x: frame.centerX + (x * sine - y * cosine) * frame.horizontalScale,
-    y: frame.waterlineY - (z - (x * cosine + y * sine) * tilt) * frame.verticalScale,
+    y: frame.waterlineY - (z - (x * cosine + y * sine) * getTilt(z)) * frame.verticalScale,
   };
 }
 

@@ -83,9 +83,13 @@ export function getBearingName(bearingDegrees: number): string {
   return magnitude <= ARC_DEGREES.starboard ? `${side} beam` : `${side} quarter`;
 }
 
+/** Formats a bearing as "052°". */
+export function formatDegrees(bearingDegrees: number): string {
+  "worklet";
+  return `${String(normalizeBearing(Math.round(bearingDegrees))).padStart(3, "0")}°`;
+}
+
 /** Formats a bearing as "Starboard bow · 052°". */
 export function formatBearing(bearingDegrees: number): string {
-  "worklet";
-  const degrees = String(normalizeBearing(Math.round(bearingDegrees))).padStart(3, "0");
-  return `${getBearingName(bearingDegrees)} · ${degrees}°`;
+  return `${getBearingName(bearingDegrees)} · ${formatDegrees(bearingDegrees)}`;
 }

@@ -1,0 +1,59 @@
+import Lightbulb from "lucide-react-native/icons/lightbulb";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { Text } from "@/components/ui/text";
+import { useTerms } from "@/hooks/useTerms";
+import type { ArcScene, LightArc, Size } from "@/lib/colregs/types";
+import { ARC_DEGREES } from "@/lib/colregs/visibility";
+import { Chip } from "./Chip";
+import { getAngleLabelPoint } from "./drawing/arc-scene";
+
+const ARC_NAMES: Readonly<Record<LightArc, string>> = {
+  masthead: "Masthead light",
+  port: "Port sidelight",
+  starboard: "Starboard sidelight",
+  stern: "{Sternlight}",
+  "all-round": "{AllRound} light",
+};
+const ANGLE_LABEL_SIZE: Size = { width: 90, height: 32 };
+
+interface ArcLabelsProps {
+  scene: ArcScene;
+  size: Size | null;
+  isRevealed: boolean;
+}
+
+/** The name and angle of an arc. The name shows after the answer; the angle unless it is asked. */
+export function ArcLabels({ scene, size, isRevealed }: ArcLabelsProps): ReactElement {
+  const { formatText } = useTerms();
+  const name =
+    scene.arc === "stern" && scene.color === "yellow"
+      ? "Towing light"
+      : formatText(ARC_NAMES[scene.arc]);
+  const point = size ? getAngleLabelPoint(size, scene.arc) : null;
+  return (
+    <>
+      {isRevealed && (
+        <View className="absolute top-2.5 left-2.5">
+          <Chip icon={Lightbulb} text={name} />
+        </View>
+      )}
+      {point !== null && (isRevealed || scene.hiddenProperty !== "angle") && (
+        <View
+          className="absolute items-center justify-center"
+          style={{
+            ...ANGLE_LABEL_SIZE,
+            left: point.x - ANGLE_LABEL_SIZE.width / 2,
+            top: point.y - ANGLE_LABEL_SIZE.height / 2,
+          }}
+        >
+          <Text
+            maxFontSizeMultiplier={1}
+            tone="night-foreground"
+            variant={(size?.height ?? 0) < 260 ? "strong" : "heading"}
+          >{`${ARC_DEGREES[scene.arc]}°`}</Text>
+        </View>
+      )}
+    </>
+  );
+}

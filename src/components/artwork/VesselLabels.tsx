@@ -1,0 +1,43 @@
+import Compass from "lucide-react-native/icons/compass";
+import MoveHorizontal from "lucide-react-native/icons/move-horizontal";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import Animated, { type SharedValue, useAnimatedStyle } from "react-native-reanimated";
+import { BearingChip } from "./BearingChip";
+import { Chip } from "./Chip";
+
+interface VesselLabelsProps {
+  bearing: SharedValue<number>;
+  initialDegrees: number;
+  isRevealed: boolean;
+  label?: string;
+}
+
+/** The question's label and, after the answer, the bearing and a hint that goes once she turns. */
+export function VesselLabels({
+  bearing,
+  initialDegrees,
+  isRevealed,
+  label,
+}: VesselLabelsProps): ReactElement {
+  const hintStyle = useAnimatedStyle(() => ({ opacity: bearing.value === initialDegrees ? 1 : 0 }));
+  if (!isRevealed) {
+    return (
+      <View className="absolute top-2.5 left-2.5">
+        {label ? <Chip icon={Compass} text={label} /> : null}
+      </View>
+    );
+  }
+  return (
+    <>
+      <View className="absolute top-2.5 left-2.5">
+        <BearingChip bearing={bearing} />
+      </View>
+      <View className="absolute inset-x-0 bottom-1.5 items-center">
+        <Animated.View style={hintStyle}>
+          <Chip icon={MoveHorizontal} text="Drag to turn her" />
+        </Animated.View>
+      </View>
+    </>
+  );
+}

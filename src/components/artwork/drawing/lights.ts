@@ -1,0 +1,194 @@
+import type { PreparedLight } from "@/lib/artwork/prepare-vessel";
+import { isLit } from "@/lib/colregs/flashing";
+import {
+  type Frame,
+  getDirection,
+  type Point,
+  projectPosition,
+  VESSEL_BOX,
+} from "@/lib/colregs/projection";
+import type { LightColor } from "@/lib/colregs/types";
+import { isArcVisible } from "@/lib/colregs/visibility";
+import type { Range } from "@/lib/mesh/types";
+import {
+  createRadialGradient,
+  createVerticalGradient,
+  type DrawingContext,
+  drawSvgPath,
+  drawWithShader,
+  getFill,
+  getNoise,
+  getStroke,
+  POINT_MODE,
+} from "./context";
+import { GLOW_COLORS, LIGHT_COLORS, NIGHT_COLOR } from "./palette";
+
+/** The letter of each color as strokes, in a box that is 8 high and centered on the origin. */
+const LABEL_PATHS: Readonly<Record<LightColor, string>> = {
+  red: "M-2.6 4V-4H.4C3.6-4 3.6.4 .4 .4H-2.6M.2 .4L2.8 4",
+  green: "M3-2.4C1.6-5.2-3.4-4.8-3.4 0C-3.4 5.2 3.2 5.2 3.2.4H.4",
+  white: "M-4.4-4L-2.3 4L0-3L2.3 4L4.4-4",
+  yellow: "M-3.1-4L0 .5L3.1-4M0 .5V4",
+};
+const REFLECTION_DASH_COUNT = 13;
+
+/** One light on screen. */
+export interface Lamp extends Point {
+  color: LightColor;
+  radius: number;
+  opacity: number;
+}
+
+export interface LightOptions {
+  bearingDegrees: number;
+  /** The opacity of the withheld lights. */
+  reveal: number;
+  /** The step of the flash cycle, or null to draw flashing lights lit and with rays. */
+  flashStep: number | null;
+  hasLightLabels: boolean;
+}
+
+export function drawLamp(context: DrawingContext, { x, y, color, radius, opacity }: Lamp): void {
+  "worklet";
+  const { skia, canvas } = context;
+  const glow = GLOW_COLORS[color];
+  const glowRadius = radius * 5;
+  const gradient = {
+    colors: [`${glow}B0`, `${glow}52`, `${glow}1A`, `${glow}00`],
+    positions: [0.16, 0.3, 0.56, 1],
+  };
+  drawWithShader(
+    getFill(context, "#000000", opacity),
+    createRadialGradient(skia, { x, y }, glowRadius, gradient),
+    (paint) => canvas.drawCircle(x, y, glowRadius, paint)
+  );
+  canvas.drawCircle(x, y, radius, getFill(context, LIGHT_COLORS[color], opacity));
+  canvas.drawCircle(
+    x,
+    y,
+    radius * (color === "white" ? 0.72 : 0.4),
+    getFill(context, "#FFFFFF", opacity * (color === "white" ? 1 : 0.36))
+  );
+}
+
+/** Broken dashes on the water from `top` to `bottom`. `seed` keeps two columns from coinciding. */
+export function drawLampReflection(
+  context: DrawingContext,
+  { x, color, radius, opacity }: Lamp,
+  [top, bottom]: Range,
+  seed: number
+): void {
+  "worklet";
+  const points: Point[] = [];
+  const dashCount = Math.min(REFLECTION_DASH_COUNT, (bottom - top) / Math.max(2.2, radius * 0.55));
+  for (let index = 0; index < dashCount; index++) {
+    const fraction = (index + getNoise(seed)) / dashCount;
+    const y = top + fraction * (bottom - top);
+    const center = x + (getNoise(seed * 31 + index) - 0.5) * radius * (0.6 + 1.4 * fraction);
+    const halfLength = radius * (0.25 + getNoise(seed * 17 + index + 7) * (0.7 + 0.8 * fraction));
+    points.push({ x: center - halfLength, y }, { x: center + halfLength, y });
+  }
+  if (points.length === 0) {
+    return;
+  }
+  const glow = GLOW_COLORS[color];
+  const gradient = { colors: [`${glow}30`, `${glow}8C`, `${glow}00`], positions: [0, 0.25, 1] };
+  drawWithShader(
+    getStroke(context, "#000000", Math.max(0.7, radius * 0.22), opacity),
+    createVerticalGradient(context.skia, top, bottom, gradient),
+    (paint) => context.canvas.drawPoints(POINT_MODE.lines, points, paint)
+  );
+}
+
+/** The static mark of a flashing light. No ray is vertical, so none touches the rest of a stack. */
+function drawRays(context: DrawingContext, { x, y, color, radius, opacity }: Lamp): void {
+  "worklet";
+  const points: Point[] = [];
+  for (const degrees of [-38, 0, 38, 142, 180, 218]) {
+    const { sine, cosine } = getDirection(degrees);
+    points.push(
+      { x: x + cosine * radius * 1.6, y: y + sine * radius * 1.6 },
+      { x: x + cosine * radius * 2.6, y: y + sine * radius * 2.6 }
+    );
+  }
+  context.canvas.drawPoints(
+    POINT_MODE.lines,
+    points,
+    getStroke(context, LIGHT_COLORS[color], radius * 0.3, opacity)
+  );
+}
+
+/** Draws the letter of a lamp's color beside it: on the right if `side` is 1, on the left if -1. */
+export function drawLampLabel(
+  context: DrawingContext,
+  { x, y, color, radius, opacity }: Lamp,
+  side: number
+): void {
+  "worklet";
+  const { canvas } = context;
+  const scale = Math.min(1.15, radius / 3.8);
+  canvas.save();
+  canvas.translate(x + side * (radius + 9 * scale), y);
+  canvas.scale(scale, scale);
+  drawSvgPath(context, LABEL_PATHS[color], getStroke(context, NIGHT_COLOR, 4, opacity * 0.75));
+  drawSvgPath(context, LABEL_PATHS[color], getStroke(context, "#F2F6FC", 1.5, opacity));
+  canvas.restore();
+}
+
+function drawLight(
+  context: DrawingContext,
+  frame: Frame,
+  light: PreparedLight,
+  { flashStep, hasLightLabels, bearingDegrees, reveal }: LightOptions
+): void {
+  "worklet";
+  const direction = getDirection(bearingDegrees);
+  const { x, y } = projectPosition(frame, direction, light);
+  const lamp = {
+    x,
+    y,
+    color: light.color,
+    radius: frame.lightRadius * light.scale ** 1.3,
+    opacity: light.isWithheld ? reveal : 1,
+  };
+  if (flashStep === null || isLit(light, flashStep)) {
+    // A higher light is mirrored farther from the vessel.
+    const waterY = Math.min(
+      frame.waterlineY,
+      frame.horizonY + (frame.height - frame.horizonY) * 0.36
+    );
+    const seaHeight = frame.height - waterY;
+    const top = waterY + seaHeight * (0.06 + (0.4 * light.z) / VESSEL_BOX.height);
+    drawLampReflection(context, lamp, [top, top + seaHeight * 0.62], light.z + light.y);
+    drawLamp(context, lamp);
+  }
+  if (light.isFlashing && flashStep === null) {
+    drawRays(context, lamp);
+  }
+  if (hasLightLabels && light.scale === 1) {
+    // Labels point away from the centerline, so that those of a pair do not collide.
+    const side = light.y * direction.cosine > 1 ? -1 : 1;
+    drawLampLabel(
+      context,
+      { ...lamp, x: x + (light.isFlashing ? side * lamp.radius * 1.5 : 0) },
+      side
+    );
+  }
+}
+
+export function drawLights(
+  context: DrawingContext,
+  frame: Frame,
+  lights: readonly PreparedLight[],
+  options: LightOptions
+): void {
+  "worklet";
+  for (const light of lights) {
+    if (
+      isArcVisible(light.arc, options.bearingDegrees) &&
+      (options.reveal > 0 || !light.isWithheld)
+    ) {
+      drawLight(context, frame, light, options);
+    }
+  }
+}

@@ -1,0 +1,157 @@
+import { PAINTS } from "@/content/hulls/models/paints";
+import type { Scenery, TimeOfDay } from "@/lib/colregs/types";
+import {
+  createDots,
+  createLines,
+  createLoft,
+  createOnBothSides,
+  createPolyline,
+  createRing,
+  createSheet,
+  createSolid,
+  getSteps,
+} from "@/lib/mesh/primitives";
+import type { Face, Model, Part, Vector } from "@/lib/mesh/types";
+import { addVectors, interpolateVectors, scaleVector } from "@/lib/mesh/vector";
+
+const LAMP_COLOR = "#ffe9b8";
+
+/** A rope that sags between two points. */
+export function createRope(from: Vector, to: Vector, color: string): Part {
+  const path = getSteps([0, 1], 7).map((fraction) =>
+    addVectors(interpolateVectors(from, to, fraction), [0, 0, -4 * Math.sin(fraction * Math.PI)])
+  );
+  return {
+    ...createSolid(createPolyline(path, color, 1.5)),
+    sortPoint: interpolateVectors(from, to, 0.6),
+  };
+}
+
+function createAnchorCable({ footprint, deckHeight }: Model): Part[] {
+  const bowX = footprint.x[1];
+  const links = getSteps([0, 1], 15).map(
+    (fraction): Vector => [bowX + 10 + 24 * fraction ** 1.3, 0, (deckHeight + 8) * (1 - fraction)]
+  );
+  return [
+    {
+      ...createSolid(
+        createPolyline(links, PAINTS.charcoal, 1.2),
+        createDots(links, PAINTS.gray, 2.2)
+      ),
+      sortPoint: [bowX + 40, 0, 0],
+    },
+  ];
+}
+
+function createRock([x, y, height]: Vector, radius: number): Part {
+  const rings = [
+    createRing([x, y, 0], [radius, radius * 0.7, 0], 6),
+    createRing([x + radius * 0.1, y, height * 0.6], [radius * 0.7, radius * 0.55, 0], 6),
+    createRing([x - radius * 0.2, y + 2, height], [radius * 0.28, radius * 0.2, 0], 6),
+  ];
+  const surf = createSheet(createRing([x, y, 0], [radius + 7, radius + 7, 0], 10), "#e6f1f780");
+  return {
+    ...createSolid(
+      surf,
+      ...createLoft(rings, (ringIndex) => (ringIndex === 0 ? "#5c5854" : "#7f7970"))
+    ),
+    sortPoint: [x, y, 0],
+  };
+}
+
+function createRocks({ footprint }: Model): Part[] {
+  const bowX = footprint.x[1];
+  const y = footprint.y[1] + 6;
+  return [
+    createRock([bowX + 22, 4, 17], 19),
+    createRock([bowX - 18, y, 21], 27),
+    createRock([bowX - 56, y + 8, 11], 17),
+    createRock([bowX - 26, -y, 18], 25),
+    createRock([bowX - 66, -y - 8, 10], 15),
+    createRock([-64, y + 10, 8], 14),
+  ];
+}
+
+/** Nested translucent triangles in two planes, which read as a cone of light from any side. */
+function createBeam(source: Vector, target: Vector, spreads: Vector[], color: string): Face[] {
+  return spreads.flatMap((spread) =>
+    [1, 0.66, 0.33].map(
+      (factor): Face => ({
+        ...createSheet(
+          [
+            source,
+            addVectors(target, scaleVector(spread, factor)),
+            addVectors(target, scaleVector(spread, -factor)),
+          ],
+          color
+        ),
+        material: "glow",
+      })
+    )
+  );
+}
+
+function createLamp(position: Vector, diameter: number): Face {
+  return { ...createDots([position], LAMP_COLOR, diameter), material: "glow" };
+}
+
+function createSearchlight(): Part[] {
+  const source: Vector = [60, 12, 71];
+  return [
+    {
+      ...createSolid(
+        ...createBeam(
+          source,
+          [250, 110, 14],
+          [
+            [0, 0, 20],
+            [-12, 24, 0],
+          ],
+          `${LAMP_COLOR}14`
+        ),
+        createLamp(source, 5)
+      ),
+      sortPoint: [200, 60, 200],
+    },
+  ];
+}
+
+function createDeckLights(): Part[] {
+  return createOnBothSides((side) =>
+    [-67, -1, 65].map((x): Part => {
+      const lamp: Vector = [x, side * 37, 60];
+      return {
+        ...createSolid(
+          createLines([[x, side * 37, 25], lamp], PAINTS.steel, 1),
+          ...createBeam(
+            lamp,
+            [x, side * 37, 25],
+            [
+              [34, 0, 0],
+              [0, 14, 0],
+            ],
+            `${LAMP_COLOR}1c`
+          ),
+          createLamp(lamp, 3)
+        ),
+        sortPoint: [x, side * 44, 60],
+      };
+    })
+  );
+}
+
+export function createScenery(scenery: Scenery, model: Model, timeOfDay: TimeOfDay): Part[] {
+  const bowX = model.footprint.x[1];
+  switch (scenery) {
+    case "anchor-cable":
+      return createAnchorCable(model);
+    case "rocks":
+      return createRocks(model);
+    case "towline":
+      return [createRope([bowX, 0, model.deckHeight + 2], [bowX + 130, 0, 10], PAINTS.teak)];
+    case "searchlight":
+      return timeOfDay === "night" ? createSearchlight() : [];
+    default:
+      return timeOfDay === "night" ? createDeckLights() : [];
+  }
+}
