@@ -9,7 +9,7 @@ import type { ConfigurationId } from "./vessel-traits";
 
 type Triple<Item> = readonly [Item, Item, Item];
 
-export type Term = readonly [termKey: string, template: string];
+type Term = readonly [termKey: string, template: string];
 
 interface BaseRow {
   id: string;

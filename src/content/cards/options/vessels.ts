@@ -50,9 +50,9 @@ export const VESSEL_OPTIONS = {
   wig: defineKind("Wing-in-ground craft", "wig"),
   towing: defineKind("Towing astern", TOWING_ASTERN),
   pushing: defineKind("Pushing or towing alongside", ["pushing", "towing-alongside"]),
-  towed: defineKind("Vessel being towed", ["towed", "towed-long"]),
+  towed: defineKind("Vessel being towed", "towed"),
   pushed: defineKind("Barge being pushed ahead", "pushed"),
-  submerged: defineKind("Partly submerged tow", ["submerged", "submerged-long"]),
+  submerged: defineKind("Partly submerged tow", "submerged"),
   trawling: defineKind("Trawling", "trawling"),
   fishing: defineKind(FISHING, "fishing"),
   "any-fishing": defineKind("Fishing or trawling", [
@@ -84,7 +84,7 @@ export const VESSEL_OPTIONS = {
 
   // Status and motion.
   "power-underway": defineKind("Power-driven, {underway}", POWER, UNDERWAY),
-  "sailing-underway": defineKind("{SailingVessel} {underway}, engine off", "sailing"),
+  "sailing-underway": defineKind("{SailingVessel}, {underway}", "sailing"),
   "trawling-making-way": defineKind("Trawling, making way", "trawling", MAKING_WAY),
   "trawling-stopped": defineKind("Trawling, not making way", "trawling", NOT_MAKING_WAY),
   "fishing-making-way": defineKind(`${FISHING}, making way`, "fishing", MAKING_WAY),
@@ -162,7 +162,6 @@ export const VESSEL_OPTIONS = {
     kinds: ["long-tow"],
     size: "large",
   }),
-  "submerged-long-tow": defineKind("Partly submerged, in a tow over {200 m}", "submerged-long"),
   "ram-towing": defineKind("Towing, restricted in ability to {manoeuvre}", [
     "ram-short-tow",
     "ram-long-tow",

@@ -91,7 +91,7 @@ export const ANCHORED_CARDS = defineCards("anchored", {
         port: {
           distractors: ["anchored-large", "trawling-stopped-small", "pilot-anchored-small"],
           explanation:
-            "From her side it cannot be a {sternlight}. One {allRound} white is an anchor light under {50 m}.",
+            "Seen from her side, a lone white is {allRound}. It will do as an anchor light only under {50 m}.",
         },
       },
     },

@@ -140,7 +140,7 @@ export const BASE_LIGHT_CARDS = defineCards("base-lights", {
       answer: "heading-away",
       distractors: ["heading-toward", "heading-left", "heading-right"],
       explanation:
-        "A white with no sidelight is her {sternlight}. If you are catching her up, you are overtaking.",
+        "A white with no sidelight is her {sternlight}. If you are gaining on her, you are overtaking.",
     },
     {
       id: "heading-two-masthead-lights",

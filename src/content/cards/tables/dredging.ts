@@ -64,7 +64,7 @@ export const DREDGING_CARDS = defineCards("dredging", {
     {
       id: "dredging-shapes",
       citation: "27(d)",
-      picture: showDay("dredging-stopped-obstruction-port", "bow"),
+      picture: showDay("dredging-stopped-obstruction-port", "ahead"),
       question: QUESTIONS.shapes,
       answer: "dredging",
       distractors: ["mines-anchored", "ram-long-tow", "ram-towing"],

@@ -19,7 +19,7 @@ export const MINE_CLEARANCE_CARDS = defineCards("mine-clearance", {
       deck: "advanced",
       citation: "27(f)",
       picture: showNight("mine-clearance-50m-or-more", "ahead"),
-      question: "Her three greens warn that it is dangerous to come within what distance?",
+      question: "Her three greens mark a danger zone. How far from her does it reach?",
       answerText: "{1000 m}",
       distractorTexts: ["{200 m}", "{500 m}", "{2000 m}"],
       explanation:

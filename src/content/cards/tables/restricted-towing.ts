@@ -36,7 +36,7 @@ export const RESTRICTED_TOWING_CARDS = defineCards("restricted", {
           answer: "ram-towing",
           distractors: ["ram-anchored", "nuc-making-way", "dredging-making-way"],
           explanation:
-            "Red, white, red, and yellow over white at her stern: you are on the same side as her tow.",
+            "Red, white, red, and yellow over white at her stern: look out, her tow is back here with you.",
         },
         starboard: {
           distractors: ["ram-long-tow", "unrestricted-short-tow", "cbd-large"],

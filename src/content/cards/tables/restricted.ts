@@ -110,7 +110,7 @@ export const RESTRICTED_CARDS = defineCards("restricted", {
         port: {
           distractors: ["ram-making-way", "nuc-stopped", "fishing-making-way"],
           explanation:
-            "Red, white, red alone: once stopped, she puts out masthead lights, sidelights and {sternlight}.",
+            "Red, white, red alone: once stopped, she turns off masthead lights, sidelights and {sternlight}.",
         },
       },
     },

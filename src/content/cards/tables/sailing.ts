@@ -88,8 +88,8 @@ export const SAILING_CARDS = defineCards("sailing", {
       citation: "25(c)",
       picture: showSignal("sailing-red-over-green", "starboard"),
       question: QUESTIONS.signal,
-      answer: "sailing",
-      distractors: ["trawling", "fishing", "cbd"],
+      answer: "sailing-underway",
+      distractors: ["trawling-stopped", "fishing-stopped", "pilot-underway"],
       explanation:
         "“Red over green, sailing machine.” It is optional, and goes with sidelights and a {sternlight}.",
     },

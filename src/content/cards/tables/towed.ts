@@ -1,6 +1,5 @@
 import { defineCards } from "../define-cards";
 import { showDay, showNight, showSignal } from "../pictures";
-import { QUESTIONS } from "../questions";
 
 /** The vessels and objects being towed or pushed, which belong to the towing category. */
 export const TOWED_CARDS = defineCards("towing", {
@@ -13,7 +12,7 @@ export const TOWED_CARDS = defineCards("towing", {
       answer: "towed",
       distractors: ["submerged", "pushing", "trawling"],
       explanation:
-        "A towed vessel shows sidelights and a {sternlight}, like a {sailingVessel}. The line is unlit.",
+        "A towed vessel shows sidelights and a {sternlight}, like a {sailingVessel}. Never cut in front.",
     },
     {
       id: "pushed-lights",
@@ -46,7 +45,7 @@ export const TOWED_CARDS = defineCards("towing", {
       answer: "submerged",
       distractors: ["pushed", "gear", "pilot"],
       explanation:
-        "A dracone, a towed flexible tank, needs only the white at her after end. All ahead of it is tow.",
+        "A dracone, a towed flexible tank, needs only the white at her after end. Pass behind it.",
     },
   ],
   layer3: [
@@ -84,9 +83,13 @@ export const TOWED_CARDS = defineCards("towing", {
       deck: "advanced",
       citation: "24(g)(iv)",
       picture: showDay("submerged-tow-long-tow", "port-beam"),
-      question: QUESTIONS.shapes,
-      answer: "submerged-long-tow",
-      distractors: ["dredging", "gear", "ram-long-tow"],
+      question: "This is a partly submerged tow. What does the second diamond tell you?",
+      answerText: "The tow is over {200 m} long",
+      distractorTexts: [
+        "The object is over {100 m} long",
+        "The object is {25 m} wide or more",
+        "It is safe to pass on this side",
+      ],
       explanation:
         "One diamond marks its after end, and a second goes forward when the tow is over {200 m}.",
     },

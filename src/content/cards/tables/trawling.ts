@@ -111,7 +111,7 @@ export const TRAWLING_CARDS = defineCards("trawling", {
         astern: {
           distractors: ["trawling-stopped", "fishing-making-way", "gear-stopped"],
           explanation:
-            "Green over white, then a {sternlight}: she is making way, and her net is on your side of her.",
+            "Green over white, then a {sternlight}: she is making way, and her net trails towards you.",
         },
         ahead: {
           answer: "trawling-small",
@@ -235,7 +235,7 @@ export const TRAWLING_CARDS = defineCards("trawling", {
         port: {
           distractors: ["hauling", "shooting", "dredging-stopped"],
           explanation:
-            "Two reds below green over white: her net is snagged, and with no sidelight she is held still.",
+            "Two reds below green over white: her net is snagged, and no sidelight means she is not making way.",
         },
       },
     },
