@@ -15,9 +15,15 @@ import { CertificationScreen } from "@/screens/CertificationScreen";
 import { ExamResultScreen } from "@/screens/ExamResultScreen";
 import { ExamScreen } from "@/screens/ExamScreen";
 import { ExamSetupScreen } from "@/screens/ExamSetupScreen";
+import { IdentifyScreen } from "@/screens/IdentifyScreen";
+import { LookAlikesScreen } from "@/screens/LookAlikesScreen";
 import { OnboardingScreen } from "@/screens/OnboardingScreen";
+import { RuleScreen } from "@/screens/RuleScreen";
+import { RulesScreen } from "@/screens/RulesScreen";
 import { SessionScreen } from "@/screens/SessionScreen";
 import { SummaryScreen } from "@/screens/SummaryScreen";
+import { VesselScreen } from "@/screens/VesselScreen";
+import { VesselsScreen } from "@/screens/VesselsScreen";
 import type { StackParamList } from "./routes";
 import { TabNavigator } from "./TabNavigator";
 
@@ -28,6 +34,9 @@ const QUESTION_OPTIONS: NativeStackNavigationOptions = {
   animation: "fade_from_bottom",
   gestureEnabled: false,
 };
+
+/** The back-swipe starts only at the edge, so that it cannot take over a drag on the artwork. */
+const VIEWER_OPTIONS: NativeStackNavigationOptions = { fullScreenGestureEnabled: false };
 
 function useNavigationTheme(): Theme {
   const baseTheme = useColorScheme() === "dark" ? DarkTheme : DefaultTheme;
@@ -70,6 +79,12 @@ export function RootNavigator(): ReactElement {
               name="ExamResult"
               options={{ animation: "fade" }}
             />
+            <Stack.Screen component={VesselsScreen} name="Vessels" />
+            <Stack.Screen component={VesselScreen} name="Vessel" options={VIEWER_OPTIONS} />
+            <Stack.Screen component={LookAlikesScreen} name="LookAlikes" />
+            <Stack.Screen component={IdentifyScreen} name="Identify" />
+            <Stack.Screen component={RulesScreen} name="Rules" />
+            <Stack.Screen component={RuleScreen} name="Rule" />
           </>
         )}
       </Stack.Navigator>

@@ -1,7 +1,7 @@
 import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 import type { CategoryId } from "@/content/types";
-import type { TimeOfDay } from "@/lib/colregs/types";
+import type { TimeOfDay, VesselScene } from "@/lib/colregs/types";
 
 // biome-ignore lint/style/useConsistentTypeDefinitions: a parameter list needs the implicit index signature of a type alias.
 export type TabParamList = {
@@ -24,8 +24,10 @@ export type StackParamList = {
   About: undefined;
   Vessels: undefined;
   Vessel: { configurationId: string; bearingDegrees?: number; timeOfDay?: TimeOfDay };
+  LookAlikes: { scene: VesselScene };
   Identify: undefined;
   Rules: undefined;
+  Rule: { ruleId: string };
 };
 
 export type ScreenProps<RouteName extends keyof StackParamList> = NativeStackScreenProps<

@@ -69,7 +69,7 @@ export const SPECIAL_STATUS_RULES: readonly Rule[] = [
       {
         label: "(e)",
         heading: "Small diving vessels",
-        text: "A diving vessel too small to carry everything in (d) practicably shall show:",
+        text: "If her size makes it impracticable to carry everything in (d), a diving vessel shall show:",
         subparagraphs: [
           {
             label: "(i)",

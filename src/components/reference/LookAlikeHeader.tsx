@@ -1,0 +1,30 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { SceneThumbnail } from "@/components/artwork/SceneThumbnail";
+import { Surface } from "@/components/ui/surface";
+import { Text } from "@/components/ui/text";
+import { getVessel } from "@/content/vessels";
+import { useTerms } from "@/hooks/useTerms";
+import { describeScene } from "@/lib/colregs/describe";
+import type { VesselScene } from "@/lib/colregs/types";
+import { formatBearing } from "@/lib/colregs/visibility";
+
+const THUMBNAIL_SIZE = 104;
+
+/** The picture that the look-alikes share, as a lookout sees it. */
+export function LookAlikeHeader({ scene }: { scene: VesselScene }): ReactElement {
+  const { formatText } = useTerms();
+  return (
+    <Surface className="mt-1 flex-row items-center gap-3 p-4">
+      <View accessible aria-label={describeScene(scene)} role="img">
+        <SceneThumbnail height={THUMBNAIL_SIZE} scene={scene} width={THUMBNAIL_SIZE} />
+      </View>
+      <View accessible className="flex-1 gap-0.5">
+        <Text variant="strong">{formatText(getVessel(scene.configurationId).name)}</Text>
+        <Text tone="muted-foreground" variant="caption">
+          {formatBearing(scene.bearingDegrees)}
+        </Text>
+      </View>
+    </Surface>
+  );
+}

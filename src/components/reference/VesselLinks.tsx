@@ -1,0 +1,43 @@
+import Copy from "lucide-react-native/icons/copy";
+import { type ReactElement, useState } from "react";
+import { RulePanel } from "@/components/rules/RulePanel";
+import { RuleRow } from "@/components/rules/RuleRow";
+import { IconTile } from "@/components/ui/icon-tile";
+import { ListRow } from "@/components/ui/list-row";
+import { ListSurface } from "@/components/ui/surface";
+import { getConfiguration } from "@/content/configurations";
+import { findLookAlikes } from "@/lib/colregs/signature";
+import type { VesselScene } from "@/lib/colregs/types";
+import { getRuleId } from "@/lib/reference/citations";
+import { formatCount } from "@/lib/reference/format";
+
+interface VesselLinksProps {
+  scene: VesselScene;
+  onOpenLookAlikes: () => void;
+}
+
+/** The rows that open a vessel's rule and her look-alikes. */
+export function VesselLinks({ scene, onOpenLookAlikes }: VesselLinksProps): ReactElement {
+  const [isRuleOpen, setIsRuleOpen] = useState(false);
+  const { citation } = getConfiguration(scene.configurationId);
+  const lookAlikeCount = findLookAlikes(scene).length;
+  const countText = lookAlikeCount > 0 ? formatCount(lookAlikeCount, "other vessel") : "None";
+  return (
+    <>
+      <ListSurface>
+        <RuleRow
+          citation={citation}
+          onPress={() => setIsRuleOpen(true)}
+          ruleId={getRuleId(citation)}
+        />
+        <ListRow
+          leading={<IconTile content={Copy} />}
+          onPress={onOpenLookAlikes}
+          subtitle={`${countText} ${scene.timeOfDay === "night" ? "from this bearing" : "by day"}`}
+          title="Look-alikes"
+        />
+      </ListSurface>
+      <RulePanel onClose={() => setIsRuleOpen(false)} request={isRuleOpen ? { citation } : null} />
+    </>
+  );
+}

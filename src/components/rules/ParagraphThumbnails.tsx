@@ -1,0 +1,33 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { SceneThumbnail } from "@/components/artwork/SceneThumbnail";
+import { getConfiguration } from "@/content/configurations";
+import { describeScene } from "@/lib/colregs/describe";
+import type { TimeOfDay, VesselScene } from "@/lib/colregs/types";
+
+const THUMBNAIL_SIZE = 56;
+
+/** The vessel of `scene` at night and, if she carries a shape, by day. */
+export function ParagraphThumbnails({ scene }: { scene: VesselScene }): ReactElement {
+  const hasShapes = getConfiguration(scene.configurationId).shapes.length > 0;
+  const timesOfDay: TimeOfDay[] = hasShapes ? ["night", "day"] : ["night"];
+  return (
+    <View className="flex-row gap-1.5">
+      {timesOfDay.map((timeOfDay) => (
+        <View
+          accessible
+          aria-label={describeScene({ ...scene, timeOfDay })}
+          key={timeOfDay}
+          role="img"
+        >
+          <SceneThumbnail
+            height={THUMBNAIL_SIZE}
+            isRevealed
+            scene={{ ...scene, timeOfDay }}
+            width={THUMBNAIL_SIZE}
+          />
+        </View>
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,67 @@
+import { type ReactElement, useState } from "react";
+import { useWindowDimensions, View } from "react-native";
+import { useSharedValue } from "react-native-reanimated";
+import type { Lighting } from "@/components/artwork/drawing/palette";
+import { VesselArtwork } from "@/components/artwork/VesselArtwork";
+import { ArcsPanel } from "@/components/reference/ArcsPanel";
+import { VesselLinks } from "@/components/reference/VesselLinks";
+import { BackHeader } from "@/components/ui/header";
+import { Screen, useContentWidth } from "@/components/ui/screen";
+import { SegmentedControl } from "@/components/ui/segmented-control";
+import { getConfiguration } from "@/content/configurations";
+import { getVessel } from "@/content/vessels";
+import { useSectorBearing } from "@/hooks/useSectorBearing";
+import { useTerms } from "@/hooks/useTerms";
+import { BOW_BEARING_DEGREES } from "@/lib/colregs/identify";
+import { getVesselScene } from "@/lib/reference/illustrations";
+import type { ScreenProps } from "@/navigation/routes";
+
+const LIGHTING_OPTIONS: readonly { value: Lighting; label: string }[] = [
+  { value: "night", label: "Night" },
+  { value: "dusk", label: "Dusk" },
+  { value: "day", label: "Day" },
+];
+
+/** The artwork's greatest height, as a fraction of its width and of the window's height. */
+const ARTWORK_WIDTH_FRACTION = 0.84;
+const ARTWORK_WINDOW_FRACTION = 0.37;
+
+export function VesselScreen({ navigation, route }: ScreenProps<"Vessel">): ReactElement {
+  const { configurationId, bearingDegrees = BOW_BEARING_DEGREES, timeOfDay } = route.params;
+  const { formatText } = useTerms();
+  const [lighting, setLighting] = useState<Lighting>(timeOfDay === "day" ? "day" : "dusk");
+  const bearing = useSharedValue(bearingDegrees);
+  const sectorDegrees = useSectorBearing(bearing, bearingDegrees);
+  const scene = getVesselScene(
+    configurationId,
+    lighting === "day" ? "day" : "night",
+    sectorDegrees
+  );
+  const artworkHeight = Math.min(
+    useContentWidth() * ARTWORK_WIDTH_FRACTION,
+    useWindowDimensions().height * ARTWORK_WINDOW_FRACTION
+  );
+
+  const openLookAlikes = (): void =>
+    navigation.navigate("LookAlikes", { scene: { ...scene, bearingDegrees: bearing.get() } });
+
+  return (
+    <Screen header={<BackHeader title={formatText(getVessel(configurationId).name)} />}>
+      <View style={{ height: Math.round(artworkHeight) }}>
+        <VesselArtwork
+          bearing={bearing}
+          configuration={getConfiguration(configurationId)}
+          lighting={lighting}
+        />
+      </View>
+      <SegmentedControl
+        label="Time of day"
+        onChange={setLighting}
+        options={LIGHTING_OPTIONS}
+        value={lighting}
+      />
+      <ArcsPanel bearing={bearing} scene={scene} />
+      <VesselLinks onOpenLookAlikes={openLookAlikes} scene={scene} />
+    </Screen>
+  );
+}
