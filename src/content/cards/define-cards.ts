@@ -3,7 +3,7 @@ import type { BearingSector, Card, CategoryId, Deck, Layer } from "../types";
 import { getOptionTermKey, type OptionId } from "./options";
 import type { VesselFilter } from "./options/types";
 import { PARTNER_IDS_BY_CARD_ID } from "./pairs";
-import { getImageKey, type Picture, showNight } from "./pictures";
+import { getImageKey, type Picture, showNight, type ViewName } from "./pictures";
 import { QUESTIONS } from "./questions";
 import type { ConfigurationId } from "./vessel-traits";
 
@@ -37,8 +37,12 @@ interface RecallRow extends BaseRow {
 
 type Row = RecognitionRow | RecallRow;
 
-type ViewRow = Pick<RecognitionRow, "distractors" | "explanation"> &
-  Partial<Pick<RecognitionRow, "answer" | "question">>;
+interface ViewRow extends Pick<RecognitionRow, "distractors" | "explanation"> {
+  answer?: OptionId;
+  question?: string;
+  /** A part of the sector, where the rest of it is hard to read. */
+  narrowedTo?: ViewName;
+}
 
 /** One layer 4 card for each sector in views, with the id `<id>-<sector>`. */
 interface VesselRow extends Pick<RecognitionRow, "id" | "deck" | "citation" | "answer"> {
@@ -129,7 +133,7 @@ function defineViews(vessel: VesselRow, categoryId: CategoryId): CardDefinition[
       id: `${vessel.id}-${sector}`,
       deck: vessel.deck,
       citation: vessel.citation,
-      picture: showNight(vessel.configurationId, sector),
+      picture: showNight(vessel.configurationId, view.narrowedTo ?? sector),
       question: view.question ?? vessel.question ?? QUESTIONS.identity,
       answer: view.answer ?? vessel.answer,
       distractors: view.distractors,

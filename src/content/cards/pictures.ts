@@ -24,7 +24,9 @@ export const VIEWS = {
   starboard: { fromDegrees: 25, toDegrees: 105, thumbnailDegrees: 60 },
   "port-beam": { fromDegrees: 260, toDegrees: 300, thumbnailDegrees: 280 },
   "starboard-beam": { fromDegrees: 60, toDegrees: 100, thumbnailDegrees: 80 },
-  /** For signals that are spread across the vessel, which line up from abeam. */
+  // For signals that are spread across the vessel, which crowd together from abeam.
+  "port-bow": { fromDegrees: 305, toDegrees: 335, thumbnailDegrees: 315 },
+  "starboard-bow": { fromDegrees: 25, toDegrees: 55, thumbnailDegrees: 45 },
   bow: { fromDegrees: -35, toDegrees: 35, thumbnailDegrees: 20 },
 } satisfies Record<string, View>;
 

@@ -102,6 +102,7 @@ export const DREDGING_CARDS = defineCards("dredging", {
             "From astern her port side is on your left, and that is where the two reds are.",
         },
         port: {
+          narrowedTo: "port-bow",
           answer: "dredging-making-way",
           distractors: ["dredging-stopped", "cbd-underway", "mines-underway"],
           explanation:
@@ -142,6 +143,7 @@ export const DREDGING_CARDS = defineCards("dredging", {
             "From astern her starboard side is on your right. The two reds there mark the obstruction.",
         },
         starboard: {
+          narrowedTo: "starboard-bow",
           answer: "dredging-making-way",
           distractors: ["dredging-stopped", "mines-underway", "ram-towing"],
           explanation:
@@ -158,6 +160,7 @@ export const DREDGING_CARDS = defineCards("dredging", {
       question: QUESTIONS.possibility,
       views: {
         starboard: {
+          narrowedTo: "starboard-bow",
           distractors: ["dredging-stopped", "ram-towing", "mines-underway"],
           explanation:
             "Set the dredging signal aside and a ship remains: two masthead lights and a green sidelight.",
