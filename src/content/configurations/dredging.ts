@@ -16,7 +16,7 @@ const showStopped =
   (hull: Hull): Display => {
     const y = obstructedSide * hull.breadth * 0.6;
     const lowestLight = { x: hull.signal.x, z: hull.signal.z - 1.35 * hull.stackSpacing };
-    const shapeHeight = hull.shapeHeight * 0.585;
+
     return {
       lights: [
         ...createStack(hull, ["red", "white", "red"]),
@@ -25,8 +25,8 @@ const showStopped =
       ],
       shapes: [
         ...createRestrictedShapes(hull),
-        ...createShapeStack(hull, ["ball", "ball"], { y, z: shapeHeight * 1.18 }),
-        ...createShapeStack(hull, ["diamond", "diamond"], { y: -y, z: shapeHeight }),
+        ...createShapeStack(hull, ["ball", "ball"], { y, z: hull.shapeHeight * 0.7 }),
+        ...createShapeStack(hull, ["diamond", "diamond"], { y: -y, z: hull.shapeHeight * 0.61 }),
       ],
     };
   };

@@ -38,7 +38,7 @@ export const SMALL_COMPOSITE_UNIT = resizeHull(COMPOSITE_UNIT, "small-composite-
 export const DREDGER: Hull = {
   id: "dredger",
   modelId: "dredger",
-  neutralModelId: "cargo-ship",
+  neutralModelId: "workboat",
   length: 45,
   breadth: 10,
   deckHeight: 2.4,
@@ -47,7 +47,7 @@ export const DREDGER: Hull = {
   mainmast: { x: -13.6, z: 19.6 },
   signal: { x: 1.5, z: 13.6 },
   stackSpacing: 2.7,
-  shapeHeight: 20.2,
+  shapeHeight: 21.5,
   sidelight: { x: -17.4, y: 4.05, z: 7.4 },
   stern: { x: -22, z: 4.2 },
 };

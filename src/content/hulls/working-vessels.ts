@@ -138,7 +138,6 @@ export const FISHING_BOAT: Hull = {
 export const LOG_RAFT: Hull = {
   id: "log-raft",
   modelId: "log-raft",
-  neutralModelId: "workboat",
   length: 80,
   breadth: 14,
   deckHeight: 0.8,

@@ -6,10 +6,10 @@ import type { PackedMesh } from "@/lib/mesh/pack-mesh";
 import type { Vector } from "@/lib/mesh/types";
 import type { PreparedVessel } from "./prepare-vessel";
 
-/** Below this width, a day thumbnail shows the shapes and crops the hull. */
+/** Below this width, a thumbnail shows the lights or shapes large and crops the hull. */
 const SMALLEST_WHOLE_VESSEL_WIDTH = 110;
 /** Towlines and searchlights reach beyond this distance, and may leave the picture. */
-const FARTHEST_FRAMED_X = 190;
+const FARTHEST_FRAMED_X = 200;
 
 const UNIT_FRAME = createFrame({
   width: 0,
@@ -40,7 +40,7 @@ function fitPositions(
   const { x, y } = getBounds(points.map((point): Vector => [point.x, point.y, 0]));
   const scale = Math.min(
     (width * 0.9) / (x[1] - x[0] + 2 * padding),
-    (height * 0.82) / (y[1] - y[0] + 2 * padding),
+    (height * 0.86) / (y[1] - y[0] + 2 * padding),
     Math.min(width, height) / 115
   );
   return createFrame(
@@ -48,7 +48,7 @@ function fitPositions(
       width,
       height,
       centerX: width / 2 - ((x[0] + x[1]) / 2) * scale,
-      waterlineY: height * 0.45 - ((y[0] + y[1]) / 2) * scale,
+      waterlineY: height * 0.47 - ((y[0] + y[1]) / 2) * scale,
       horizontalScale: scale,
       verticalScale: scale,
     },
@@ -63,24 +63,28 @@ export function getThumbnailFrame(
   size: Size
 ): Frame {
   const mesh = vessel.mesh ?? vessel.unrevealedMesh;
-  const shapes = vessel.shapes.filter((shape) => !shape.isWithheld);
-  if (shapes.length > 0 && size.width < SMALLEST_WHOLE_VESSEL_WIDTH) {
-    return fitPositions(shapes, bearingDegrees, size, 19);
-  }
+  const lights = vessel.lights.filter(
+    (light) => (mesh !== null || !light.isWithheld) && isArcVisible(light.arc, bearingDegrees)
+  );
+  const signals = [...lights, ...vessel.shapes];
   if (mesh) {
+    const isCropped = signals.length > 0 && size.width < SMALLEST_WHOLE_VESSEL_WIDTH;
+    if (isCropped && lights.length === 0) {
+      return fitPositions(signals, bearingDegrees, size, 19);
+    }
+    const hullPositions = isCropped
+      ? signals.map((signal) => ({ ...signal, z: 8 }))
+      : [mesh, vessel.companion?.mesh].flatMap((item) => (item ? getMeshPositions(item) : []));
     const frame = fitPositions(
-      [...getMeshPositions(mesh), ...vessel.lights],
+      [...hullPositions, ...signals],
       bearingDegrees,
       size,
-      6
+      isCropped ? 10 : 6
     );
     // A low vessel sits lower than the center, so that the sky fills most of the picture.
     const shift = Math.max(0, size.height * 0.72 - frame.waterlineY);
     return { ...frame, waterlineY: frame.waterlineY + shift, horizonY: frame.horizonY + shift };
   }
-  const lights = vessel.lights.filter(
-    (light) => !light.isWithheld && isArcVisible(light.arc, bearingDegrees)
-  );
   const frame = fitPositions(
     lights.length > 0 ? lights : [{ x: 0, y: 0, z: 40 }],
     bearingDegrees,

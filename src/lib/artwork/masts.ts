@@ -3,7 +3,8 @@ import { getPartBounds } from "@/lib/mesh/depth-order";
 import { createLines, createPolyline, createRigging, createSolid } from "@/lib/mesh/primitives";
 import type { Bounds, Model, Part, Range, Vector } from "@/lib/mesh/types";
 
-const MAST_COLOR = "#b9c3cf";
+/** Dark enough for the day sky, and light enough for the dusk. */
+const MAST_COLOR = "#8793a4";
 /** Above this height, something off the centerline hangs from a yard and not on a post. */
 const LOWEST_YARD_HEIGHT = 76;
 const LOWEST_STAYED_MAST_HEIGHT = 110;
@@ -15,8 +16,7 @@ export interface Mount {
   z: Range;
 }
 
-const isOnYard = ({ y, z }: Mount): boolean =>
-  y !== 0 && z[1] > LOWEST_YARD_HEIGHT && Math.abs(y) > 42 && Math.abs(y) < 100;
+const isOnYard = ({ y, z }: Mount): boolean => y !== 0 && z[1] > LOWEST_YARD_HEIGHT;
 
 function mergeMounts(mounts: readonly Mount[]): Mount[] {
   const mountsByKey = new Map<string, Mount>();
@@ -50,7 +50,7 @@ function createMast({ x, y, z }: Mount, baseHeight: number): Part {
       1.8
     ),
   ];
-  if (height > 55) {
+  if (height > 55 && z[1] >= LOWEST_STAYED_MAST_HEIGHT) {
     // The thick lower mast and its crosstree end below the lowest light or shape.
     const houndsHeight = Math.min(baseHeight + height * 0.42, z[0] - 11);
     faces.push(

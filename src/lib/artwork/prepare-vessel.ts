@@ -1,34 +1,49 @@
 import { getConfiguration } from "@/content/configurations";
 import { getHull } from "@/content/hulls";
 import { getDrawingPosition, getLightDrawingPosition } from "@/lib/colregs/projection";
-import type { Configuration, Light, Position, Shape, TimeOfDay } from "@/lib/colregs/types";
+import type {
+  Companion,
+  Configuration,
+  Light,
+  Position,
+  Shape,
+  TimeOfDay,
+} from "@/lib/colregs/types";
 import { isLightWithheld } from "@/lib/colregs/visibility";
 import { type PackedMesh, packMesh } from "@/lib/mesh/pack-mesh";
 import { placePoint } from "@/lib/mesh/transform";
 import {
+  createCompanionModel,
+  createRevealedModel,
   createUnrevealedModel,
-  createVesselModels,
   getCompanionPlacement,
   getLocalPoint,
 } from "./vessel-model";
 
 export interface PreparedLight extends Light {
-  /** Withheld lights fade in with the hull. */
+  /** A withheld light fades in with the hull. */
   isWithheld: boolean;
-  /** 1 for the vessel's own lights, and less for those of her tug or tow. */
-  scale: number;
 }
 
-export type PreparedShape = Shape & Pick<PreparedLight, "isWithheld" | "scale">;
+/** A tug or tow, which is drawn whole, either behind the vessel or in front of her. */
+export interface PreparedCompanion {
+  lights: PreparedLight[];
+  shapes: Shape[];
+  mesh: PackedMesh;
+  scale: number;
+  /** The bearing of the side of the vessel that the companion lies on. */
+  bearingDegrees: number;
+}
 
 /** Everything that a frame needs, in drawing units. It depends on neither bearing nor size. */
 export interface PreparedVessel {
   lights: PreparedLight[];
-  shapes: PreparedShape[];
+  shapes: Shape[];
   /** Null when the vessel is prepared only for the picture before the answer. */
   mesh: PackedMesh | null;
   /** The hull by day before the answer. */
   unrevealedMesh: PackedMesh | null;
+  companion: PreparedCompanion | null;
 }
 
 export interface PrepareOptions {
@@ -38,20 +53,35 @@ export interface PrepareOptions {
   states: "unrevealed" | "revealed" | "both";
 }
 
-/** The lights or shapes of the companion of `configuration`, placed on her model. */
-function getCompanionItems<Item extends Position>(
+const COMPANION_BEARINGS: Readonly<Record<Companion["placement"], number>> = {
+  "tow-ahead": 0,
+  "tug-alongside": 90,
+  "tow-astern": 180,
+  "tug-astern": 180,
+  "tow-alongside": 270,
+};
+
+function prepareCompanion(
   configuration: Configuration,
-  selectItems: (companion: Configuration) => readonly Item[]
-): (Item & Pick<PreparedLight, "isWithheld" | "scale">)[] {
-  if (!configuration.companion) {
-    return [];
-  }
-  const companion = getConfiguration(configuration.companion.configurationId);
-  const placement = getCompanionPlacement(configuration, configuration.companion);
-  return selectItems(companion).map((item) => {
-    const [x, y, z] = placePoint(getLocalPoint(getHull(companion.hullId), item), placement);
-    return { ...item, x, y, z, isWithheld: true, scale: placement.scale };
-  });
+  companion: Companion,
+  timeOfDay: TimeOfDay
+): PreparedCompanion {
+  const { hullId, lights, shapes } = getConfiguration(companion.configurationId);
+  const placement = getCompanionPlacement(configuration, companion);
+  const placeItem = <Item extends Position>(item: Item): Item => {
+    const [x, y, z] = placePoint(getLocalPoint(getHull(hullId), item), placement);
+    return { ...item, x, y, z };
+  };
+  return {
+    lights:
+      timeOfDay === "night"
+        ? lights.map((light) => ({ ...placeItem(light), isWithheld: false }))
+        : [],
+    shapes: timeOfDay === "day" ? shapes.map(placeItem) : [],
+    mesh: packMesh(createCompanionModel(configuration, companion, timeOfDay)),
+    scale: placement.scale,
+    bearingDegrees: COMPANION_BEARINGS[companion.placement],
+  };
 }
 
 export function prepareVessel(
@@ -59,32 +89,26 @@ export function prepareVessel(
   options: PrepareOptions
 ): PreparedVessel {
   const { timeOfDay, states } = options;
-  const mesh =
-    states === "unrevealed" ? null : packMesh(createVesselModels(configuration, timeOfDay));
-  if (timeOfDay === "night") {
-    const lights = configuration.lights.map((light) => ({
-      ...light,
-      ...getLightDrawingPosition(configuration, light),
-      isWithheld: isLightWithheld(light, options),
-      scale: 1,
-    }));
-    return {
-      lights: [...getCompanionItems(configuration, (companion) => companion.lights), ...lights],
-      shapes: [],
-      mesh,
-      unrevealedMesh: null,
-    };
-  }
+  const isDay = timeOfDay === "day";
+  const isRevealable = states !== "unrevealed";
+  const lights = configuration.lights.map((light) => ({
+    ...light,
+    ...getLightDrawingPosition(configuration, light),
+    isWithheld: isLightWithheld(light, options),
+  }));
   const shapes = configuration.shapes.map((shape) => ({
     ...shape,
     ...getDrawingPosition(configuration, shape),
-    isWithheld: false,
-    scale: 1,
   }));
   return {
-    lights: [],
-    shapes: [...getCompanionItems(configuration, (companion) => companion.shapes), ...shapes],
-    mesh,
-    unrevealedMesh: states === "revealed" ? null : packMesh([createUnrevealedModel(configuration)]),
+    lights: isDay ? [] : lights,
+    shapes: isDay ? shapes : [],
+    mesh: isRevealable ? packMesh(createRevealedModel(configuration, timeOfDay)) : null,
+    unrevealedMesh:
+      isDay && states !== "revealed" ? packMesh(createUnrevealedModel(configuration)) : null,
+    companion:
+      isRevealable && configuration.companion
+        ? prepareCompanion(configuration, configuration.companion, timeOfDay)
+        : null,
   };
 }

@@ -29,14 +29,14 @@ export function createRope(from: Vector, to: Vector, color: string): Part {
 
 function createAnchorCable({ footprint, deckHeight }: Model): Part[] {
   const bowX = footprint.x[1];
-  const links = getSteps([0, 1], 15).map(
+  const links = getSteps([0, 1], 11).map(
     (fraction): Vector => [bowX + 10 + 24 * fraction ** 1.3, 0, (deckHeight + 8) * (1 - fraction)]
   );
   return [
     {
       ...createSolid(
-        createPolyline(links, PAINTS.charcoal, 1.2),
-        createDots(links, PAINTS.gray, 2.2)
+        createPolyline(links, PAINTS.black, 1.6),
+        createDots(links, PAINTS.steel, 2.8)
       ),
       sortPoint: [bowX + 40, 0, 0],
     },
@@ -102,10 +102,10 @@ function createSearchlight(): Part[] {
       ...createSolid(
         ...createBeam(
           source,
-          [250, 110, 14],
+          [520, 330, 50],
           [
-            [0, 0, 20],
-            [-12, 24, 0],
+            [0, 0, 34],
+            [-24, 36, 0],
           ],
           `${LAMP_COLOR}14`
         ),

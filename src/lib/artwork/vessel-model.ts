@@ -14,9 +14,14 @@ import { createRope, createScenery } from "./scenery";
 
 /** The space between a shape and the top of the mast or yard that it hangs from. */
 const SHAPE_CLEARANCE = 7;
-/** A tow is drawn smaller than she is, so that she fits beside her tug. */
-const TOW_SCALE = 0.58;
-const TUG_SCALE = 0.66;
+/** A tug or tow is drawn smaller than the subject, so that both fit the picture. */
+const COMPANION_SCALES: Readonly<Record<Companion["placement"], number>> = {
+  "tow-astern": 0.64,
+  "tow-ahead": 0.7,
+  "tow-alongside": 0.95,
+  "tug-astern": 0.7,
+  "tug-alongside": 0.78,
+};
 
 /** The position in drawing units from amidships. */
 export function getLocalPoint(hull: Hull, { x, y, z }: Position): Vector {
@@ -74,20 +79,21 @@ export function getCompanionPlacement(
 ): Placement {
   const hull = getHull(configuration.hullId);
   const companionHull = getHull(getConfiguration(configurationId).hullId);
-  const scale = placement.startsWith("tow") ? TOW_SCALE : TUG_SCALE;
+  const scale = COMPANION_SCALES[placement];
   const endToEnd = getHalfLength(hull) + getHalfLength(companionHull) * scale;
   const sideBySide = getHalfBreadth(hull) + getHalfBreadth(companionHull) * scale + 3;
   const offsets: Record<Companion["placement"], Vector> = {
     "tow-astern": [-endToEnd - 36, 0, 0],
     "tow-ahead": [endToEnd, 0, 0],
-    "tow-alongside": [56, -sideBySide, 0],
+    "tow-alongside": [44, -sideBySide, 0],
     "tug-astern": [-endToEnd, 0, 0],
     "tug-alongside": [-72, sideBySide, 0],
   };
   return { scale, offset: addVectors(offsets[placement], [getForwardShift(configuration), 0, 0]) };
 }
 
-function createCompanionModel(
+/** The tug or tow of `configuration`, with the towline if there is one. */
+export function createCompanionModel(
   configuration: Configuration,
   companion: Companion,
   timeOfDay: TimeOfDay
@@ -109,14 +115,12 @@ function createCompanionModel(
   };
 }
 
-/** The vessel as she is revealed, followed by her tug or tow if she has one. */
-export function createVesselModels(configuration: Configuration, timeOfDay: TimeOfDay): Model[] {
-  const { companion, scenery = [] } = configuration;
-  const model = placeModel(createRiggedModel(configuration, timeOfDay, scenery), {
+/** The vessel as she is revealed. */
+export function createRevealedModel(configuration: Configuration, timeOfDay: TimeOfDay): Model {
+  return placeModel(createRiggedModel(configuration, timeOfDay, configuration.scenery ?? []), {
     scale: 1,
     offset: [getForwardShift(configuration), 0, 0],
   });
-  return companion ? [model, createCompanionModel(configuration, companion, timeOfDay)] : [model];
 }
 
 /** The vessel by day before the answer: the same shapes, on a hull that says nothing about them. */

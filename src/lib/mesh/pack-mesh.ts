@@ -28,7 +28,7 @@ export interface PackedMesh {
   faces: Float32Array;
   /** The offsets of the face records from back to front, for each quadrant of bearing. */
   drawOrders: Uint32Array[];
-  footprints: Model["footprint"][];
+  footprint: Model["footprint"];
 }
 
 /** Converts "#rrggbb" or "#rrggbbaa" to red, green, blue and alpha in [0, 1]. */
@@ -62,8 +62,7 @@ function getSides({ normal, isDoubleSided }: Face): number {
   return isDoubleSided ? FACE_SIDES.double : FACE_SIDES.single;
 }
 
-export function packMesh(models: readonly Model[]): PackedMesh {
-  const parts = models.flatMap((model) => model.parts);
+export function packMesh({ parts, footprint }: Model): PackedMesh {
   const points: number[] = [];
   const faces: number[] = [];
   const offsetsByPart = parts.map((part) =>
@@ -89,6 +88,6 @@ export function packMesh(models: readonly Model[]): PackedMesh {
     drawOrders: getDrawOrders(parts).map(
       (order) => new Uint32Array(order.flatMap((partIndex) => offsetsByPart[partIndex] ?? []))
     ),
-    footprints: models.map((model) => model.footprint),
+    footprint,
   };
 }

@@ -11,6 +11,7 @@ export interface Panel {
 
 /** Strokes on a grid that is 2 wide and 4 high, as x,y digit pairs. A space lifts the pen. */
 const LETTER_STROKES: Readonly<Record<string, string>> = {
+  "3": "04242000 1222",
   I: "1014",
   L: "040020",
   M: "0004122420",

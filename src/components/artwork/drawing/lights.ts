@@ -7,7 +7,7 @@ import {
   projectPosition,
   VESSEL_BOX,
 } from "@/lib/colregs/projection";
-import type { LightColor } from "@/lib/colregs/types";
+import type { Light, LightColor } from "@/lib/colregs/types";
 import { isArcVisible } from "@/lib/colregs/visibility";
 import type { Range } from "@/lib/mesh/types";
 import {
@@ -29,6 +29,12 @@ const LABEL_PATHS: Readonly<Record<LightColor, string>> = {
   green: "M3-2.4C1.6-5.2-3.4-4.8-3.4 0C-3.4 5.2 3.2 5.2 3.2.4H.4",
   white: "M-4.4-4L-2.3 4L0-3L2.3 4L4.4-4",
   yellow: "M-3.1-4L0 .5L3.1-4M0 .5V4",
+};
+const CENTER_COLORS: Readonly<Record<LightColor, string>> = {
+  white: "#FFFFFF",
+  red: "#FF8A78",
+  green: "#8CF7C6",
+  yellow: "#FFD84D",
 };
 const REFLECTION_DASH_COUNT = 13;
 
@@ -53,26 +59,29 @@ export function drawLamp(context: DrawingContext, { x, y, color, radius, opacity
   const { skia, canvas } = context;
   const glow = GLOW_COLORS[color];
   const glowRadius = radius * 5;
+  const core = LIGHT_COLORS[color];
+  // The solid core ends at a fifth of the glow's radius.
   const gradient = {
-    colors: [`${glow}B0`, `${glow}52`, `${glow}1A`, `${glow}00`],
-    positions: [0.16, 0.3, 0.56, 1],
+    colors: [CENTER_COLORS[color], core, core, `${glow}94`, `${glow}4D`, `${glow}18`, `${glow}00`],
+    positions: [
+      color === "white" ? 0.11 : 0,
+      color === "white" ? 0.18 : 0.13,
+      0.193,
+      0.21,
+      0.32,
+      0.58,
+      1,
+    ],
   };
   drawWithShader(
     getFill(context, "#000000", opacity),
     createRadialGradient(skia, { x, y }, glowRadius, gradient),
     (paint) => canvas.drawCircle(x, y, glowRadius, paint)
   );
-  canvas.drawCircle(x, y, radius, getFill(context, LIGHT_COLORS[color], opacity));
-  canvas.drawCircle(
-    x,
-    y,
-    radius * (color === "white" ? 0.72 : 0.4),
-    getFill(context, "#FFFFFF", opacity * (color === "white" ? 1 : 0.36))
-  );
 }
 
 /** Broken dashes on the water from `top` to `bottom`. `seed` keeps two columns from coinciding. */
-export function drawLampReflection(
+function drawLampReflection(
   context: DrawingContext,
   { x, color, radius, opacity }: Lamp,
   [top, bottom]: Range,
@@ -135,44 +144,60 @@ export function drawLampLabel(
   canvas.restore();
 }
 
-function drawLight(
-  context: DrawingContext,
+function getLamp(
   frame: Frame,
   light: PreparedLight,
-  { flashStep, hasLightLabels, bearingDegrees, reveal }: LightOptions
+  { bearingDegrees, reveal }: LightOptions
+): Lamp | null {
+  "worklet";
+  const opacity = light.isWithheld ? reveal : 1;
+  if (opacity <= 0 || !isArcVisible(light.arc, bearingDegrees)) {
+    return null;
+  }
+  const { x, y } = projectPosition(frame, getDirection(bearingDegrees), light);
+  return { x, y, color: light.color, radius: frame.lightRadius, opacity };
+}
+
+/** A higher light is mirrored farther from the vessel. */
+export function drawLightReflections(
+  context: DrawingContext,
+  frame: Frame,
+  lights: readonly PreparedLight[],
+  options: LightOptions
 ): void {
   "worklet";
-  const direction = getDirection(bearingDegrees);
-  const { x, y } = projectPosition(frame, direction, light);
-  const lamp = {
-    x,
-    y,
-    color: light.color,
-    radius: frame.lightRadius * light.scale ** 1.3,
-    opacity: light.isWithheld ? reveal : 1,
-  };
+  const waterY = Math.min(
+    frame.waterlineY,
+    frame.horizonY + (frame.height - frame.horizonY) * 0.36
+  );
+  const seaHeight = frame.height - waterY;
+  for (const light of lights) {
+    const lamp = getLamp(frame, light, options);
+    if (lamp && (options.flashStep === null || isLit(light, options.flashStep))) {
+      const top = waterY + seaHeight * ((0.4 * light.z) / VESSEL_BOX.height);
+      drawLampReflection(context, lamp, [top, top + seaHeight * 0.7], light.z + light.y);
+    }
+  }
+}
+
+function drawLight(
+  context: DrawingContext,
+  lamp: Lamp,
+  light: Light,
+  { flashStep, hasLightLabels, bearingDegrees }: LightOptions
+): void {
+  "worklet";
+  const hasRays = light.isFlashing && flashStep === null;
   if (flashStep === null || isLit(light, flashStep)) {
-    // A higher light is mirrored farther from the vessel.
-    const waterY = Math.min(
-      frame.waterlineY,
-      frame.horizonY + (frame.height - frame.horizonY) * 0.36
-    );
-    const seaHeight = frame.height - waterY;
-    const top = waterY + seaHeight * (0.06 + (0.4 * light.z) / VESSEL_BOX.height);
-    drawLampReflection(context, lamp, [top, top + seaHeight * 0.62], light.z + light.y);
     drawLamp(context, lamp);
   }
-  if (light.isFlashing && flashStep === null) {
+  if (hasRays) {
     drawRays(context, lamp);
   }
-  if (hasLightLabels && light.scale === 1) {
+  if (hasLightLabels) {
     // Labels point away from the centerline, so that those of a pair do not collide.
-    const side = light.y * direction.cosine > 1 ? -1 : 1;
-    drawLampLabel(
-      context,
-      { ...lamp, x: x + (light.isFlashing ? side * lamp.radius * 1.5 : 0) },
-      side
-    );
+    const side = light.y * getDirection(bearingDegrees).cosine > 1 ? -1 : 1;
+    drawLampLabel(context, { ...lamp, x: lamp.x + (hasRays ? side * lamp.radius * 1.5 : 0) }, side);
   }
 }
 
@@ -184,11 +209,9 @@ export function drawLights(
 ): void {
   "worklet";
   for (const light of lights) {
-    if (
-      isArcVisible(light.arc, options.bearingDegrees) &&
-      (options.reveal > 0 || !light.isWithheld)
-    ) {
-      drawLight(context, frame, light, options);
+    const lamp = getLamp(frame, light, options);
+    if (lamp) {
+      drawLight(context, lamp, light, options);
     }
   }
 }

@@ -36,38 +36,37 @@ interface MeshPass {
   color: Float32Array;
 }
 
-/** Horizontal strips that narrow and fade away from each hull. */
+/** Horizontal strips that narrow and fade away from the hull. */
 function drawReflections({ context, frame, direction, mesh, palette }: MeshPass): void {
   "worklet";
   const stripHeight = 3.6 * frame.verticalScale;
-  for (const { x, y } of mesh.footprints) {
-    const center = projectPosition(frame, direction, {
-      x: (x[0] + x[1]) / 2,
-      y: (y[0] + y[1]) / 2,
-      z: 0,
-    });
-    const halfWidth =
-      (Math.hypot((x[1] - x[0]) * direction.sine, (y[1] - y[0]) * direction.cosine) / 2) *
-      frame.horizontalScale;
-    const stripCount = REFLECTION_STRIP_COUNT + Math.abs(direction.cosine) * 3;
-    for (let index = 0; index < stripCount; index++) {
-      const fraction = index / stripCount;
-      const stripY = center.y + (index + 0.5) * stripHeight;
-      const left = center.x - halfWidth * (1 - fraction * (0.1 + 0.4 * getNoise(index + 3)));
-      const right = center.x + halfWidth * (1 - fraction * (0.1 + 0.4 * getNoise(index + 47)));
-      context.canvas.drawLine(
-        left,
-        stripY,
-        right,
-        stripY,
-        getStroke(
-          context,
-          palette.reflectionColor,
-          stripHeight * (1 - 0.55 * fraction),
-          0.55 * (1 - fraction)
-        )
-      );
-    }
+  const { x, y } = mesh.footprint;
+  const center = projectPosition(frame, direction, {
+    x: (x[0] + x[1]) / 2,
+    y: (y[0] + y[1]) / 2,
+    z: 0,
+  });
+  const halfWidth =
+    (Math.hypot((x[1] - x[0]) * direction.sine, (y[1] - y[0]) * direction.cosine) / 2) *
+    frame.horizontalScale;
+  const stripCount = REFLECTION_STRIP_COUNT + Math.abs(direction.cosine) * 3;
+  for (let index = 0; index < stripCount; index++) {
+    const fraction = index / stripCount;
+    const stripY = center.y + (index + 0.5) * stripHeight;
+    const left = center.x - halfWidth * (1 - fraction * (0.1 + 0.4 * getNoise(index + 3)));
+    const right = center.x + halfWidth * (1 - fraction * (0.1 + 0.4 * getNoise(index + 47)));
+    context.canvas.drawLine(
+      left,
+      stripY,
+      right,
+      stripY,
+      getStroke(
+        context,
+        palette.reflectionColor,
+        stripHeight * (1 - 0.55 * fraction),
+        0.55 * (1 - fraction)
+      )
+    );
   }
 }
 

@@ -44,7 +44,7 @@ export const BACKDROP_PALETTES: Readonly<Record<Lighting, BackdropPalette>> = {
       colors: ["#060C26", "#111E4C", "#2A3370", "#5B4480", "#B0647A", "#E3946E"],
       positions: [0, 0.38, 0.66, 0.83, 0.945, 1],
     },
-    sea: { colors: ["#58466F", "#222B5A", "#101A3E", "#060C22"], positions: [0, 0.16, 0.5, 1] },
+    sea: { colors: ["#7A5A80", "#3A3D74", "#1A2654", "#080F2A"], positions: [0, 0.17, 0.52, 1] },
     rippleColor: "#C99AB52B",
   },
   day: {
@@ -65,9 +65,9 @@ export interface HullPalette {
 }
 
 export const DUSK_HULL_PALETTE: HullPalette = {
-  ambient: [0.2, 0.23, 0.35],
-  direct: [0.33, 0.29, 0.29],
-  haze: [0.025, 0.035, 0.075],
+  ambient: [0.25, 0.29, 0.42],
+  direct: [0.4, 0.36, 0.34],
+  haze: [0.035, 0.045, 0.085],
   windowColor: [0.86, 0.66, 0.42],
   reflectionColor: "#040818",
 };

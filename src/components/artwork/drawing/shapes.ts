@@ -1,7 +1,6 @@
-import type { PreparedShape } from "@/lib/artwork/prepare-vessel";
 import { type Frame, getDirection, projectPosition } from "@/lib/colregs/projection";
 import { SHAPE_DIAMETER_UNITS } from "@/lib/colregs/shape-size";
-import type { ShapeKind } from "@/lib/colregs/types";
+import type { Shape, ShapeKind } from "@/lib/colregs/types";
 import { type DrawingContext, drawSvgPath, getFill, getStroke } from "./context";
 
 const SHAPE_COLOR = "#0B0E14";
@@ -18,34 +17,34 @@ const SHAPE_PATHS: Readonly<Record<ShapeKind, string>> = {
 };
 const FLAG_HOIST_PATH = "M0-1.8H2.3V1.8H0Z";
 
-function drawShape(context: DrawingContext, kind: ShapeKind, opacity: number): void {
+function drawShape(context: DrawingContext, kind: ShapeKind): void {
   "worklet";
   if (kind === "flag-a") {
-    drawSvgPath(context, SHAPE_PATHS[kind], getFill(context, FLAG_BLUE, opacity));
-    drawSvgPath(context, FLAG_HOIST_PATH, getFill(context, "#FFFFFF", opacity));
-    drawSvgPath(context, SHAPE_PATHS[kind], getStroke(context, "#0B1F4D", 0.08, opacity));
+    drawSvgPath(context, SHAPE_PATHS[kind], getFill(context, FLAG_BLUE));
+    drawSvgPath(context, FLAG_HOIST_PATH, getFill(context, "#FFFFFF"));
+    drawSvgPath(context, SHAPE_PATHS[kind], getStroke(context, "#0B1F4D", 0.08));
     return;
   }
-  drawSvgPath(context, SHAPE_PATHS[kind], getFill(context, SHAPE_COLOR, opacity));
+  drawSvgPath(context, SHAPE_PATHS[kind], getFill(context, SHAPE_COLOR));
 }
 
 /** Shapes look the same from every side, so each is a flat outline. */
 export function drawShapes(
   context: DrawingContext,
   frame: Frame,
-  shapes: readonly PreparedShape[],
-  { bearingDegrees, reveal }: { bearingDegrees: number; reveal: number }
+  shapes: readonly Shape[],
+  { bearingDegrees, scale }: { bearingDegrees: number; scale: number }
 ): void {
   "worklet";
   const { canvas } = context;
   const direction = getDirection(bearingDegrees);
   for (const shape of shapes) {
     const { x, y } = projectPosition(frame, direction, shape);
-    const radius = (SHAPE_DIAMETER_UNITS / 2) * frame.verticalScale * shape.scale;
+    const radius = (SHAPE_DIAMETER_UNITS / 2) * frame.verticalScale * scale;
     canvas.save();
     canvas.translate(x, y);
     canvas.scale(radius, radius);
-    drawShape(context, shape.kind, shape.isWithheld ? reveal : 1);
+    drawShape(context, shape.kind);
     canvas.restore();
   }
 }

@@ -91,7 +91,7 @@ function createSloop(foresail: Part): Model {
       sideRake: 3,
       color: PAINTS.navy,
     }),
-    createSolid(createLines([[19, 0, 30], masthead], PAINTS.steel, 2.8)),
+    createSolid(createLines([[19, 0, 30], masthead], PAINTS.gray, 2.8)),
     createSail([17, 0, 46], [-72, -30, 48], [17, 0, 186], PAINTS.blue),
     createSolid(
       createLines(
@@ -124,8 +124,8 @@ export function createMotorSailer(): Model {
           [109, 0, 29],
           [27, 0, 188],
         ],
-        PAINTS.navy,
-        2.2
+        SAIL_COLOR,
+        2.6
       )
     )
   );
@@ -152,7 +152,7 @@ export function createDinghy(): Model {
           [42, 0, 10],
           [42, 0, 196],
         ],
-        PAINTS.steel,
+        PAINTS.gray,
         2.6
       )
     ),

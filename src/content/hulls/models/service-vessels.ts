@@ -233,7 +233,7 @@ export function createMinehunter(): Model {
       foreRake: 6,
       chamfer: 10,
       color: gray,
-      label: { text: "M", z: [31, 43], color: PAINTS.black },
+      label: { text: "M33", z: [32, 42], color: PAINTS.black },
     }),
     createBlock({
       x: [18, 82],
