@@ -12,7 +12,7 @@ import { playSelectionHaptic } from "@/lib/haptics";
 import { activeExamAtom, submitExamAnswerAtom } from "@/lib/store/exam";
 import type { ScreenProps } from "@/navigation/routes";
 
-const FOOTER_HEIGHT = 72;
+const FOOTER_HEIGHT = 40;
 
 export function ExamScreen({ navigation }: ScreenProps<"Exam">): ReactElement {
   const { startedAt, question, pendingCards, questionCount, answers } =

@@ -49,7 +49,7 @@ it("recomputes on return to the foreground", async () => {
   const { clock } = await renderApp(DUE_TOMORROW);
   clock.advanceDays(1);
   for (const [, listener] of AppState.addEventListener.mock.calls) {
-    act(() => listener("active"));
+    await act(async () => listener("active"));
   }
   await advanceTime();
   expect(screen.getByText("3 reviews")).toBeOnTheScreen();

@@ -35,9 +35,10 @@ function Bars({ scores }: { scores: readonly CategoryScore[] }): ReactElement {
   return (
     <CartesianChart
       data={data}
-      domain={{ x: [0, 100], y: [-0.5, scores.length - 0.5] }}
+      domain={{ x: [0, 100] }}
       frame={{ lineWidth: 0 }}
       orientation="horizontal"
+      viewport={{ y: [-0.5, scores.length - 0.5] }}
       xAxis={{ lineWidth: 0, labelOffset: 0 }}
       xKey="rowIndex"
       yAxis={[{ lineWidth: 0, labelOffset: 0 }]}

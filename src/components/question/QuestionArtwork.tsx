@@ -7,8 +7,8 @@ import type { Question } from "@/lib/cards/question";
 
 const MIN_HEIGHT = 200;
 const MAX_HEIGHT = 380;
-/** The header, the question and four options, at a font scale of 1. */
-const TEXT_HEIGHT = 410;
+/** The header, two options, the explanation, its links and Next, at a font scale of 1. */
+const TEXT_HEIGHT = 440;
 
 interface QuestionArtworkProps {
   question: Question;
