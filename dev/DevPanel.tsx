@@ -1,6 +1,6 @@
 import { format } from "date-fns/format";
 import { type ReactElement, type ReactNode, useState } from "react";
-import { Modal, Pressable, View } from "react-native";
+import { Modal, Pressable, StyleSheet, View } from "react-native";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { Button } from "@/components/ui/button";
 import { TabHeader } from "@/components/ui/header";
@@ -11,6 +11,13 @@ import { BILLING_OUTCOMES } from "./fakeBilling";
 import { SCENARIO_NAMES, type ScenarioName } from "./scenarios";
 
 const DAY_STEPS = [-1, 1, 7, 30];
+
+// Tailwind generates classes only for the files in src/.
+const styles = StyleSheet.create({
+  buttonGroup: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
+  handleTarget: { position: "absolute", top: "50%", left: 0, width: 16, paddingVertical: 12 },
+  handle: { width: 3, height: 32, borderRadius: 2, backgroundColor: "#93A2BB66" },
+});
 
 interface DevPanelProps {
   services: DevServices;
@@ -23,7 +30,7 @@ interface DevPanelProps {
 function ButtonGroup({ title, children }: { title: string; children: ReactNode }): ReactElement {
   return (
     <Section title={title}>
-      <View className="flex-row flex-wrap gap-2">{children}</View>
+      <View style={styles.buttonGroup}>{children}</View>
     </Section>
   );
 }
@@ -50,11 +57,11 @@ export function DevPanel(props: DevPanelProps): ReactElement {
     return (
       <Pressable
         aria-label="Developer panel"
-        className="absolute top-1/2 left-0 h-14 w-4 justify-center"
         onPress={() => setIsOpen(true)}
         role="button"
+        style={styles.handleTarget}
       >
-        <View className="h-8 w-[3px] rounded-full bg-muted-foreground opacity-30" />
+        <View style={styles.handle} />
       </Pressable>
     );
   }

@@ -5,7 +5,7 @@ import ShieldCheck from "lucide-react-native/icons/shield-check";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import Type from "lucide-react-native/icons/type";
 import type { ReactElement } from "react";
-import { View } from "react-native";
+import { Image, View } from "react-native";
 import { BackHeader } from "@/components/ui/header";
 import { IconTile } from "@/components/ui/icon-tile";
 import { ListRow } from "@/components/ui/list-row";
@@ -52,6 +52,13 @@ export function AboutScreen(): ReactElement {
   return (
     <Screen header={<BackHeader title="About" />}>
       <View className="items-center pt-2 pb-3">
+        <View className="mb-3 overflow-hidden rounded-artwork border border-border">
+          <Image
+            aria-hidden
+            source={require("../../assets/icon.png")}
+            style={{ width: 84, height: 84 }}
+          />
+        </View>
         <Text variant="title">Masthead</Text>
         <Text tone="muted-foreground">{`Version ${version}`}</Text>
       </View>

@@ -100,7 +100,7 @@ it("asks for an update and writes nothing when the data has a newer version", as
 
   await launchApp(standIns);
 
-  expect(screen.getByText("Update Masthead to carry on")).toBeOnTheScreen();
+  expect(screen.getByText("Masthead needs an update")).toBeOnTheScreen();
   expect(standIns.storage.values).toEqual(expectedValues);
 });
 

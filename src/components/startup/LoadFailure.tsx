@@ -26,7 +26,7 @@ export function LoadFailure({ reason }: LoadFailureProps): ReactElement {
       <FaultScreen
         icon={CircleArrowUp}
         message="Your progress was saved by a newer version of Masthead. It is safe, and will open once you have updated the app."
-        title="Update Masthead to carry on"
+        title="Masthead needs an update"
       />
     );
   }
