@@ -2,7 +2,7 @@ import { CARDS } from "@/content/cards";
 import { RECORD_NAMES } from "@/lib/storage/keys";
 import { loadStoredData } from "@/lib/storage/load";
 import { countDueCards } from "@/lib/study/session-queue";
-import { createMidCourseData, createNothingDueData, SCENARIOS } from "./scenarios";
+import { createMidCourseData, SCENARIOS } from "./scenarios";
 
 const NOW = new Date("2027-03-15T09:00:00Z");
 const MAX_VALUE_BYTES = 600_000;
@@ -29,12 +29,15 @@ it("has a 12-day streak that ended yesterday in mid-course", () => {
   expect(streak).toEqual({ current: 12, best: 21, lastStudyDate: "2027-03-14" });
 });
 
-it("has no review and no new card in nothing-due", () => {
-  const progressByCardId = createNothingDueData(NOW).cardProgress;
+it.each([
+  ["nothing-due", 0],
+  ["one-card-due", 1],
+])("has in %s %d due reviews and no new card", (name, reviewCount) => {
+  const progressByCardId = SCENARIOS[name](NOW).readRecords().cardProgress;
 
   expect(
     countDueCards({ cards: CARDS, progressByCardId, today: "2027-03-15", cardsPerSession: 20 })
-  ).toEqual({ reviewCount: 0, newCount: 0 });
+  ).toEqual({ reviewCount, newCount: 0 });
 });
 
 it("keeps every value under 600 KB after ten years of daily 50-card sessions", () => {

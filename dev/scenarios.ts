@@ -78,8 +78,18 @@ export function createNothingDueData(now: Date): StoredData {
   };
 }
 
+/** The nothing-due data of yesterday, in which only the first card is due today. */
+function createOneCardDueData(now: Date): StoredData {
+  const data = createNothingDueData(subDays(now, 1));
+  const rows = Object.values(data.cardProgress).map((row, rowIndex) => [
+    row.cardId,
+    { ...row, dueAt: rowIndex === 0 ? toLocalDate(now) : addCalendarDays(row.dueAt, 1) },
+  ]);
+  return { ...data, cardProgress: Object.fromEntries(rows) };
+}
+
 /** Every card is mastered, and one in 14 is due today. */
-export function createAllMasteredData(now: Date): StoredData {
+function createAllMasteredData(now: Date): StoredData {
   return {
     ...createOnboardedData(subDays(now, 120)),
     cardProgress: createMasteredRows(toLocalDate(now), 8),
@@ -125,6 +135,7 @@ export const SCENARIOS = {
   fresh: () => createMemoryStorage(),
   "mid-course": (now) => createMemoryStorage(createMidCourseData(now)),
   "nothing-due": (now) => createMemoryStorage(createNothingDueData(now)),
+  "one-card-due": (now) => createMemoryStorage(createOneCardDueData(now)),
   "all-mastered": (now) => createMemoryStorage(createAllMasteredData(now)),
   "ten-years": (now) => createMemoryStorage(createTenYearData(now)),
   "corrupt-storage": (now) =>
