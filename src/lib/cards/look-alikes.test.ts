@@ -19,12 +19,25 @@ it("says when the look-alike is the same vessel at anchor", () => {
   expect(getNames("pilot-underway-astern")).toEqual(["Pilot vessel at anchor"]);
 });
 
+it("says when the look-alike must be stopped", () => {
+  expect(getNames("fishing-making-way-astern")).toEqual([
+    "Vessel fishing with gear out over {150 m}, stopped",
+  ]);
+});
+
+it("says when the look-alike needs a second masthead light", () => {
+  expect(getNames("long-tow-small-ahead")).toEqual([
+    "Larger tug with a tow up to {200 m}",
+    "Larger tug pushing or towing alongside",
+  ]);
+});
+
 it("lists the many vessels that show one white light from astern as one", () => {
   expect(getNames("anchored-small-port")).toContain("Almost any vessel seen from astern");
 });
 
 it("lists the variants of one vessel under one name", () => {
-  expect(getNames("short-tow-small-port")).toEqual(["Tug pushing ahead"]);
+  expect(getNames("short-tow-small-port")).toEqual(["Tug pushing or towing alongside"]);
 });
 
 it("leaves out the vessels that the answer names", () => {

@@ -16,13 +16,21 @@ const showsSternlight = (scene: VesselScene): boolean =>
   scene.timeOfDay === "night" && getSceneLights(scene).some((light) => light.arc === "stern");
 
 function getLookAlikeName(lookAlike: VesselScene, scene: VesselScene): string {
-  const [kind, motion] = getVesselTraits(lookAlike.configurationId);
+  const [kind, motion, size] = getVesselTraits(lookAlike.configurationId);
+  const [, sceneMotion, sceneSize] = getVesselTraits(scene.configurationId);
   const name = VESSEL_KIND_NAMES[kind];
   if (motion === "at-anchor") {
     return `${name} at anchor`;
   }
   if (showsSternlight(lookAlike) && !showsSternlight(scene)) {
     return `${getSceneLights(lookAlike).length === 1 ? ANY_VESSEL_NAME : name} seen from astern`;
+  }
+  if (motion === "stopped" && sceneMotion === "making-way") {
+    return `${name}, stopped`;
+  }
+  // At bearingDegrees 0, a second masthead light lines up with the towing stack.
+  if (scene.bearingDegrees === 0 && size === "large" && sceneSize === "small") {
+    return `Larger ${name.charAt(0).toLowerCase()}${name.slice(1)}`;
   }
   return name;
 }

@@ -33,8 +33,8 @@ export const LIGHT_OPTIONS = {
   "heading-left": { text: "From right to left", claim: { type: "heading", heading: "left" } },
   "heading-right": { text: "From left to right", claim: { type: "heading", heading: "right" } },
 
-  "pass-left": { text: "The left side", claim: { type: "clear-side", side: "left" } },
-  "pass-right": { text: "The right side", claim: { type: "clear-side", side: "right" } },
+  "pass-left": { text: "The side on your left", claim: { type: "clear-side", side: "left" } },
+  "pass-right": { text: "The side on your right", claim: { type: "clear-side", side: "right" } },
   "pass-either": { text: "Either side", claim: { type: "clear-side", side: "both" } },
   "pass-neither": { text: "Neither side", claim: { type: "clear-side", side: "neither" } },
 } satisfies Record<string, Option>;

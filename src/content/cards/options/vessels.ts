@@ -70,7 +70,7 @@ export const VESSEL_OPTIONS = {
   "net-fast": defineKind("Trawling, net caught fast", "net-fast"),
   nuc: defineKind("Not under command", "nuc"),
   ram: defineKind(RAM, ["ram", "ram-short-tow", "ram-long-tow"]),
-  diving: defineKind("Small vessel with divers down", "diving"),
+  diving: defineKind("Vessel with divers down", "diving"),
   dredging: defineKind("Dredging or underwater work, one side obstructed", DREDGING),
   mines: defineKind("Clearing mines", "mines"),
   cbd: defineKind(CBD, "cbd"),

@@ -32,7 +32,7 @@ export const BASE_LIGHT_CARDS = defineCards("base-lights", {
       answer: "masthead-light",
       distractors: ["sternlight", "all-round-light", "towing-light"],
       explanation:
-        "White, on the {centreline}, shining ahead and to both sides: the sign of an engine at work.",
+        "White, on the {centreline}, shining ahead and to both sides: the mark of a power-driven vessel.",
     },
     {
       id: "name-sternlight",
@@ -144,17 +144,17 @@ export const BASE_LIGHT_CARDS = defineCards("base-lights", {
     },
     {
       id: "heading-two-masthead-lights",
-      citation: "21(a)",
+      citation: "21(b)",
       picture: showNight("power-50m-or-more", "starboard-beam"),
       question: QUESTIONS.heading,
       answer: "heading-right",
       distractors: ["heading-left", "heading-toward", "heading-away"],
       explanation:
-        "The lower masthead light is the forward one, so the pair slopes down to her bow.",
+        "Green is her starboard side. The masthead lights agree: the lower one is nearer her bow.",
     },
     {
       id: "when-lights-are-shown",
-      citation: "20(b)",
+      citation: "20",
       picture: showNight("power-under-50m", "starboard"),
       question: "When do the {rulesName} require her to show these lights?",
       answerText: "Sunset to sunrise, and in restricted visibility",

@@ -40,7 +40,7 @@ export const DREDGING_CARDS = defineCards("dredging", {
       deck: "advanced",
       citation: "27(d)(iii)",
       picture: showNight("dredging-at-anchor-obstruction-starboard", "bow"),
-      question: "This dredger anchors and goes on working. How do her lights change?",
+      question: "This dredger is stopped. If she anchors and works on, how do her lights change?",
       answerText: "They stay exactly as they are",
       distractorTexts: [
         "She adds her anchor lights",
@@ -59,7 +59,7 @@ export const DREDGING_CARDS = defineCards("dredging", {
       answer: "pass-right",
       distractors: ["pass-left", "pass-either", "pass-neither"],
       explanation:
-        "“Diamonds are a girl’s best friend”: pass the two diamonds. The two balls mark the obstruction.",
+        "“Diamonds are a girl’s best friend”: pass on their side. The two balls mark the obstruction.",
     },
     {
       id: "dredging-shapes",
@@ -94,7 +94,7 @@ export const DREDGING_CARDS = defineCards("dredging", {
         ahead: {
           distractors: ["obstruction-starboard", "mines-underway", "ram-towing"],
           explanation:
-            "The two reds are above her red sidelight, so her port side is blocked. Pass the two greens.",
+            "The two reds are on the same side as her red sidelight, so her port side is blocked.",
         },
         astern: {
           distractors: ["obstruction-starboard", "mines-anchored", "ram-towing"],
@@ -135,7 +135,7 @@ export const DREDGING_CARDS = defineCards("dredging", {
         ahead: {
           distractors: ["obstruction-port", "mines-underway", "ram-towing"],
           explanation:
-            "The two reds are above her green sidelight, so her starboard side is the blocked one.",
+            "The two reds are on the same side as her green sidelight, so her starboard side is blocked.",
         },
         astern: {
           distractors: ["obstruction-port", "mines-underway", "ram-towing"],
@@ -147,7 +147,7 @@ export const DREDGING_CARDS = defineCards("dredging", {
           answer: "dredging-making-way",
           distractors: ["dredging-stopped", "mines-underway", "ram-towing"],
           explanation:
-            "Red, white, red between two pairs is a dredger. The single green is her sidelight.",
+            "Red, white, red between two pairs: dredging or underwater work. The single green is her sidelight.",
         },
       },
     },
@@ -169,7 +169,7 @@ export const DREDGING_CARDS = defineCards("dredging", {
           answer: "obstruction-port",
           distractors: ["obstruction-starboard", "mines-underway", "cbd-underway"],
           explanation:
-            "Head-on, her port side is on your right, with the two reds. Two masthead lights: probably a ship.",
+            "Head-on, her port side is on your right, with the two reds. The two top whites are masthead lights.",
         },
       },
     },

@@ -77,7 +77,7 @@ export const FISHING_CARDS = defineCards("fishing", {
       deck: "advanced",
       citation: "26(a)",
       picture: showDay("fishing-at-anchor", "starboard"),
-      question: "She anchors and goes on fishing. Which {dayShapes} does she show?",
+      question: "She is about to anchor and go on fishing. Which {dayShapes} will she show?",
       answerText: "The two cones only",
       distractorTexts: ["The two cones and a ball", "One ball only", "The two cones and a basket"],
       explanation:
@@ -165,7 +165,7 @@ export const FISHING_CARDS = defineCards("fishing", {
         starboard: {
           distractors: ["purse-making-way", "trawling-stopped", "pilot-anchored"],
           explanation:
-            "Red over white and alternating yellows, with no sidelight or {sternlight}: lying to her net.",
+            "Red over white and alternating yellows, with no sidelight or {sternlight}: she is not making way.",
         },
       },
     },
@@ -182,9 +182,10 @@ export const FISHING_CARDS = defineCards("fishing", {
             "Red over white and both sidelights. The white off to one side points to her outlying gear.",
         },
         port: {
+          narrowedTo: "port-bow",
           distractors: ["gear-stopped", "ram-making-way", "ram-anchored"],
           explanation:
-            "The extra white is no higher than her fishing white, so it marks gear: it is no masthead light.",
+            "The extra white, below her red over white, marks her gear. The low red is her port sidelight.",
         },
         astern: {
           distractors: ["pilot-anchored", "trawling-making-way", "ram-anchored"],

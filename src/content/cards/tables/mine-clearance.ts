@@ -12,7 +12,7 @@ export const MINE_CLEARANCE_CARDS = defineCards("mine-clearance", {
       answer: "mines",
       distractors: ["dredging", "trawling", "cbd"],
       explanation:
-        "A triangle of three greens: one at the foremast head and one at each end of the yard.",
+        "A triangle of greens means mine clearance: one tops the foremast, and one hangs at each end of its yard.",
     },
     {
       id: "mines-danger-distance",
@@ -71,7 +71,7 @@ export const MINE_CLEARANCE_CARDS = defineCards("mine-clearance", {
         starboard: {
           distractors: ["mines-large", "trawling-small", "trawling-large"],
           explanation:
-            "Four greens: three in a triangle for mines, and her sidelight. One masthead light.",
+            "Four greens: three in a triangle for mines, and her sidelight. One masthead light, so under {50 m}.",
         },
         port: {
           answer: "mines-underway",

@@ -72,7 +72,7 @@ export const NOT_UNDER_COMMAND_CARDS = defineCards("not-under-command", {
         ahead: {
           distractors: ["nuc-stopped", "ram-making-way", "cbd-underway"],
           explanation:
-            "Red over red with both sidelights: making way at you, and unable to keep clear.",
+            "Red over red with both sidelights: she is coming at you, and is unable to keep clear.",
         },
         port: {
           distractors: ["cbd-underway", "nuc-stopped", "ram-making-way"],

@@ -43,7 +43,7 @@ export const PILOT_CARDS = defineCards("pilot", {
         "She is stopped and drifting",
       ],
       explanation:
-        "It is the ordinary anchor ball. The Rules give pilotage duty lights, but no {dayShape}.",
+        "It is the ordinary anchor ball. Under these Rules a pilot vessel has no {dayShape} of her own.",
     },
   ],
   layer4: [

@@ -79,14 +79,14 @@ export const POWER_DRIVEN_CARDS = defineCards("power-driven", {
       citation: "31",
       picture: showNight("seaplane", "ahead"),
       question: "A seaplane on the water cannot fit a ship’s lights. What must she show?",
-      answerText: "Lights as like a vessel’s as possible",
+      answerText: "Lights as close to the Rules as possible",
       distractorTexts: [
         "One {allRound} white light and no more",
         "An {allRound} flashing yellow light",
         "The lights of a vessel not under command",
       ],
       explanation:
-        "She gets as close to the Rules as she can, so she looks like a small power-driven vessel.",
+        "She matches the usual lights as well as she can, so she looks like a small power-driven vessel.",
     },
   ],
   layer4: [
@@ -114,7 +114,7 @@ export const POWER_DRIVEN_CARDS = defineCards("power-driven", {
         astern: {
           question: QUESTIONS.possibility,
           answer: "power-underway",
-          distractors: ["towing", "pilot-underway", "trawling-making-way"],
+          distractors: ["long-tow", "pilot-underway", "trawling-making-way"],
           explanation:
             "From astern she shows only her {sternlight}, which says nothing of her length or engine.",
         },

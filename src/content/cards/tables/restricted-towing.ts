@@ -41,7 +41,7 @@ export const RESTRICTED_TOWING_CARDS = defineCards("restricted", {
         starboard: {
           distractors: ["ram-long-tow", "unrestricted-short-tow", "cbd-large"],
           explanation:
-            "Count only the stacked masthead lights: two. The white between the reds says restricted.",
+            "Count the whites above the top red: two, for a tow up to {200 m}. Red, white, red says restricted.",
         },
       },
     },
@@ -110,7 +110,7 @@ export const RESTRICTED_TOWING_CARDS = defineCards("restricted", {
         starboard: {
           distractors: ["ram-short-tow", "unrestricted-long-tow", "ram-anchored-large"],
           explanation:
-            "A restricted tug, probably {50 m} or more, heading right: her long tow follows from the left.",
+            "Three stacked whites over red, white, red: restricted, with a long tow that follows from the left.",
         },
       },
     },

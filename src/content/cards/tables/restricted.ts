@@ -33,7 +33,7 @@ export const RESTRICTED_CARDS = defineCards("restricted", {
       answer: "anchored",
       distractors: ["making-way", "stopped", "aground"],
       explanation:
-        "Two whites with no sidelight are anchor lights. She shows them as well as red, white, red.",
+        "With no sidelight, the two separate whites are anchor lights. She shows them as well as red, white, red.",
     },
   ],
   layer3: [
@@ -89,7 +89,7 @@ export const RESTRICTED_CARDS = defineCards("restricted", {
         },
         astern: {
           question: QUESTIONS.possibility,
-          distractors: ["nuc-making-way", "ram-towing", "fishing-making-way"],
+          distractors: ["nuc-making-way", "cbd-underway", "fishing-making-way"],
           explanation:
             "Red, white, red with a low white: her {sternlight}, lit only while she is making way.",
         },

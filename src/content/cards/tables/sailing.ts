@@ -66,7 +66,7 @@ export const SAILING_CARDS = defineCards("sailing", {
       picture: showNight("sailing-under-7m-torch", "port"),
       question: "A low white is switched on as you come near. What could it be?",
       answer: "dinghy",
-      distractors: ["pilot", "any-fishing", "towing"],
+      distractors: ["pilot", "any-fishing", "long-tow"],
       explanation:
         "A sailing dinghy or a rowing boat may be dark until she shows a {torch}. Keep a sharp lookout.",
     },
@@ -118,7 +118,7 @@ export const SAILING_CARDS = defineCards("sailing", {
       answer: "motor-sailing",
       distractors: ["sailing", "gear", "anchored"],
       explanation:
-        "A {motoringCone} forward, point down towards the engine: treat her as power-driven.",
+        "A {motoringCone} forward, point down toward the engine: treat her as power-driven.",
     },
   ],
   layer4: [
@@ -132,7 +132,7 @@ export const SAILING_CARDS = defineCards("sailing", {
         ahead: {
           distractors: ["power-underway", "pilot-underway", "fishing-making-way"],
           explanation:
-            "Both sidelights with no white above them: no engine, and she is coming straight at you.",
+            "Both sidelights with no white above them: she is not under power, and is coming straight at you.",
         },
         starboard: {
           distractors: ["power-underway", "trawling-making-way", "trawling-stopped"],

@@ -9,10 +9,11 @@ export const TOWED_CARDS = defineCards("towing", {
       citation: "24(e)",
       picture: showNight("towed-short-tow", "starboard"),
       question: "This light follows a tug at a steady distance. What could it be?",
+      premise: { excludedKinds: ["pushed"] },
       answer: "towed",
       distractors: ["submerged", "pushing", "trawling"],
       explanation:
-        "A towed vessel shows sidelights and a {sternlight}, like a {sailingVessel}. Never cut in front.",
+        "A towed vessel shows sidelights and a {sternlight}, but no masthead light. Never cross the towline.",
     },
     {
       id: "pushed-lights",
@@ -31,10 +32,11 @@ export const TOWED_CARDS = defineCards("towing", {
       citation: "24(g)(i)",
       picture: showNight("submerged-tow-narrow", "port-beam"),
       question: "Two low whites, level with each other: what could they be?",
+      premise: { excludedKinds: ["anchored"] },
       answer: "submerged",
-      distractors: ["towing", "aground", "any-fishing"],
+      distractors: ["long-tow", "pilot", "any-fishing"],
       explanation:
-        "A tow that is hard to see has an {allRound} white at each end. Never pass between them.",
+        "An {allRound} white marks each end, so never pass between them. Two anchor lights are not level.",
     },
     {
       id: "dracone-light",
@@ -42,6 +44,7 @@ export const TOWED_CARDS = defineCards("towing", {
       citation: "24(g)(i)",
       picture: showSignal("dracone", "starboard"),
       question: "This low {allRound} light trails far behind a tug. What could it be?",
+      premise: { motions: ["underway"] },
       answer: "submerged",
       distractors: ["pushed", "gear", "pilot"],
       explanation:
@@ -56,7 +59,7 @@ export const TOWED_CARDS = defineCards("towing", {
       question: "This vessel is being towed. What does her {dayShape} tell you?",
       answerText: "The tow is over {200 m} long",
       distractorTexts: [
-        "The tow is over {100 m} long",
+        "The tow is {200 m} long or less",
         "She is over {50 m} long",
         "She is not under command",
       ],
@@ -73,7 +76,7 @@ export const TOWED_CARDS = defineCards("towing", {
       distractorTexts: [
         "Only if the tow is over {200 m}",
         "Only if it is over {100 m} long",
-        "Only if it is {25 m} wide or more",
+        "Never: the diamond is optional",
       ],
       explanation:
         "You can hardly see it, so a diamond always marks its after end, however short the tow.",
@@ -101,7 +104,7 @@ export const TOWED_CARDS = defineCards("towing", {
       configurationId: "pushed-ahead",
       citation: "24(f)(i)",
       answer: "pushed",
-      question: "A tug’s lights are close behind these. What could they be?",
+      question: "A tug, not shown, is close behind her. What could she be?",
       views: {
         ahead: {
           distractors: ["submerged", "pilot", "motor-sailing"],

@@ -78,7 +78,7 @@ export const TOWING_CARDS = defineCards("towing", {
       id: "short-tow-shape",
       citation: "24(a)(v)",
       picture: showDay("towing-under-50m-short-tow", "port"),
-      question: "She is towing a barge, and the tow is {150 m} long. What must she hoist?",
+      question: "She is about to start a routine tow, {150 m} long. What must she hoist?",
       answerText: "Nothing",
       distractorTexts: ["One diamond", "Two diamonds", "One ball"],
       explanation:
@@ -147,7 +147,7 @@ export const TOWING_CARDS = defineCards("towing", {
         port: {
           distractors: ["long-tow-small", "long-tow-large", "cbd-large"],
           explanation:
-            "Three whites, but only two are stacked. The stack gives the tow, the single light her length.",
+            "Only two whites are stacked: a tow up to {200 m}. The third suggests a tug of {50 m} or more.",
         },
       },
     },

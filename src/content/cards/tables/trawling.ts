@@ -63,14 +63,14 @@ export const TRAWLING_CARDS = defineCards("trawling", {
       citation: "Annex II 2(b)",
       picture: showNight("pair-trawling", "starboard"),
       question: "She and another trawler tow one net between them. What does she add?",
-      answerText: "A searchlight, forward and towards her partner",
+      answerText: "A searchlight, forward and toward her partner",
       distractorTexts: [
-        "A searchlight, aft and towards the net they tow",
+        "A searchlight, aft and toward the net they tow",
         "A yellow towing light above her {sternlight}",
         "Two yellow lights that flash alternately",
       ],
       explanation:
-        "Each of the pair aims a searchlight forward and towards the other. Never pass between them.",
+        "Each aims a searchlight forward and toward the other (optional under {20 m}). Never pass between them.",
     },
     {
       id: "trawling-net-fast-signal",
@@ -111,7 +111,7 @@ export const TRAWLING_CARDS = defineCards("trawling", {
         astern: {
           distractors: ["trawling-stopped", "fishing-making-way", "gear-stopped"],
           explanation:
-            "Green over white, then a {sternlight}: she is making way, and her net trails towards you.",
+            "Green over white, then a {sternlight}: she is making way, and her net trails toward you.",
         },
         ahead: {
           answer: "trawling-small",
@@ -192,7 +192,7 @@ export const TRAWLING_CARDS = defineCards("trawling", {
         astern: {
           distractors: ["hauling", "gear", "long-tow"],
           explanation:
-            "Green over white, a pair of whites and a {sternlight}: her nets are running out towards you.",
+            "Green over white, a pair of whites and a {sternlight}: her nets are running out toward you.",
         },
         ahead: {
           distractors: ["hauling", "long-tow", "net-fast"],
@@ -216,7 +216,7 @@ export const TRAWLING_CARDS = defineCards("trawling", {
         ahead: {
           distractors: ["shooting", "pilot-underway", "net-fast"],
           explanation:
-            "White over red is a pilot only at the top of the mast. Under green over white, it is hauling.",
+            "White over red means a pilot when it is the top pair. Below green over white, it means hauling.",
         },
         astern: {
           distractors: ["shooting", "pilot-anchored", "net-fast"],
