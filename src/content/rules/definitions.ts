@@ -14,7 +14,7 @@ export const DEFINITIONS_RULE: Rule = {
     {
       label: "(b)",
       heading: "Power-driven vessel",
-      text: "Any vessel that machinery is driving.",
+      text: "Any vessel that uses machinery for propulsion.",
       exampleIds: ["power-under-50m", "motor-sailing"],
     },
     {
@@ -32,7 +32,7 @@ export const DEFINITIONS_RULE: Rule = {
     {
       label: "(e)",
       heading: "Seaplane",
-      text: "Any aircraft built to {manoeuvre} on the water.",
+      text: "The term takes in any aircraft built to {manoeuvre} on the water.",
       exampleIds: ["seaplane"],
     },
     {
@@ -88,7 +88,7 @@ export const DEFINITIONS_RULE: Rule = {
     {
       label: "(k)",
       heading: "In sight",
-      text: "Two vessels shall count as in sight of one another only when one can be seen by eye from the other.",
+      text: "Two vessels shall count as in sight only if one can be seen from the other by eye.",
     },
     {
       label: "(l)",

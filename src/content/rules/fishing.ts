@@ -37,7 +37,7 @@ export const FISHING_RULE: Rule = {
         },
         {
           label: "(ii)",
-          text: "If her gear reaches out more than {150 m} horizontally, an {allRound} white or a cone, point up, toward the gear.",
+          text: "If her gear reaches out more than {150 m} horizontally, an {allRound} white placed in the direction of the gear. By day, a cone there, point up.",
         },
         { label: "(iii)", text: "When making way, sidelights and a {sternlight} as well." },
       ],
@@ -74,7 +74,7 @@ export const FISHING_ANNEX: Rule = {
     {
       label: "2(a)",
       heading: "Trawlers",
-      text: "A trawler of {20 m} or more, with either bottom or midwater gear, shall show two lights, one above the other:",
+      text: "While trawling with either bottom or midwater gear, a vessel of {20 m} or more shall show two lights, one above the other:",
       subparagraphs: [
         { label: "(i)", text: "Shooting nets: white over white." },
         { label: "(ii)", text: "Hauling nets: white over red." },

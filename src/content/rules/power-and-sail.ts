@@ -44,7 +44,7 @@ export const POWER_AND_SAIL_RULES: readonly Rule[] = [
           },
           {
             label: "(iii)",
-            text: "Under {12 m}, her masthead light or {allRound} white may sit off the {centreline} if fitting it there is not practicable. Her sidelights then share one lantern, which shall be on the {centreline} or as nearly as practicable in the same fore-and-aft line as the white light.",
+            text: "Under {12 m}, her masthead light or {allRound} white may sit off the {centreline} if fitting it there is not practicable, but only if her sidelights share one lantern. That lantern shall be on the {centreline}, or lined up fore and aft with the white light as closely as practicable.",
           },
         ],
       },
@@ -62,7 +62,7 @@ export const POWER_AND_SAIL_RULES: readonly Rule[] = [
         subparagraphs: [
           {
             label: "(i)",
-            text: "Two masthead lights, one above the other, in place of the light in Rule 23(a)(i) or (ii). She shows three if the tow is over {200 m}, measured from her stern to its after end.",
+            text: "Two masthead lights, one above the other, in place of the light in Rule 23(a)(i) or (ii). She shall show three if the tow is over {200 m}, measured from her stern to its after end.",
           },
           { label: "(ii)", text: "Sidelights." },
           { label: "(iii)", text: "A {sternlight}." },
@@ -113,7 +113,7 @@ export const POWER_AND_SAIL_RULES: readonly Rule[] = [
       {
         label: "(f)",
         heading: "Being pushed or towed alongside",
-        text: "A group pushed or towed alongside, however many it holds, shall be lit as one vessel.",
+        text: "Vessels pushed or towed alongside as a group, however many, shall be lit as one vessel.",
         subparagraphs: [
           {
             label: "(i)",
@@ -190,11 +190,11 @@ export const POWER_AND_SAIL_RULES: readonly Rule[] = [
         subparagraphs: [
           {
             label: "(i)",
-            text: "A {sailingVessel} under {7 m} shall show the lights in (a) or (b) if practicable. Otherwise she shall keep a white {torch} or lit lantern to hand, and shall show it early enough to prevent a collision.",
+            text: "A {sailingVessel} under {7 m} shall show the lights in (a) or (b) if practicable. Otherwise she shall keep a {torch} or lit lantern at hand, and shall show its white light early enough to prevent a collision.",
           },
           {
             label: "(ii)",
-            text: "A vessel under oars may show the lights of a {sailingVessel}. Otherwise she shall keep a white {torch} or lit lantern to hand, and shall show it early enough to prevent a collision.",
+            text: "A vessel under oars may show the lights of a {sailingVessel}. Otherwise she shall keep a {torch} or lit lantern at hand, and shall show its white light early enough to prevent a collision.",
           },
         ],
       },

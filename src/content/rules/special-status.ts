@@ -163,7 +163,7 @@ export const SPECIAL_STATUS_RULES: readonly Rule[] = [
       {
         label: "(c)",
         heading: "Deck lights",
-        text: "Any vessel at anchor may light her decks with her working lights or their equivalent. At {100 m} or more she shall.",
+        text: "Any vessel at anchor may light her decks with her working lights or their equivalent. At {100 m} or more she shall do so.",
       },
       {
         label: "(d)",

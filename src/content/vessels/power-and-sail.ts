@@ -43,7 +43,7 @@ export const POWER_AND_SAIL_ROWS: VesselRows = {
     ],
   ],
   sailing: [
-    ["sailing", "{SailingVessel}", "No masthead light: that would make her power-driven."],
+    ["sailing", "{SailingVessel}", "No masthead light: that would mark her as power-driven."],
     [
       "sailing-tricolor",
       "{SailingVessel} with {tricolour}",
@@ -52,7 +52,7 @@ export const POWER_AND_SAIL_ROWS: VesselRows = {
     [
       "sailing-red-over-green",
       "{SailingVessel} with red over green",
-      "Optional at any length, but never together with a {tricolour}.",
+      "Optional at any length, but never together with a {tricolour} at the mast top.",
     ],
     ["sailing-under-7m-torch", "{SailingVessel}, under {7 m}, with {torch}", TORCH_NOTE],
     ["oars-torch", "Under oars, with {torch}", TORCH_NOTE],

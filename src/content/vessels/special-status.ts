@@ -10,7 +10,7 @@ const ADDED_ANCHOR_SIGNAL_NOTE = "She shows the anchor signal as well as her own
 const CLEAR_SIDE_NOTE = "Pass on the side of the two greens or two diamonds.";
 const MINE_CLEARANCE_NOTE = "It is dangerous to come within {1000 m} of her.";
 const OPTIONAL_SIGNAL_NOTE = "The signal is optional, and only for power-driven vessels.";
-const AGROUND_NOTE = "Her anchor lights and two reds; by day, three balls.";
+const AGROUND_NOTE = "Two reds as well as her anchor light or lights. By day, three balls.";
 
 export const SPECIAL_STATUS_ROWS: VesselRows = {
   "not-under-command": [

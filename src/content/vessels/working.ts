@@ -72,7 +72,7 @@ export const WORKING_ROWS: VesselRows = {
     [
       "pair-trawling",
       "Pair trawling",
-      "She also aims a searchlight forward and toward her partner.",
+      "She also aims a searchlight forward and toward her partner. It is optional under {20 m}.",
     ],
   ],
   fishing: [
