@@ -1,6 +1,6 @@
 import Compass from "lucide-react-native/icons/compass";
 import { type ReactElement, useState } from "react";
-import { TextInput, type TextInputProps, useWindowDimensions } from "react-native";
+import { TextInput, useWindowDimensions } from "react-native";
 import Animated, {
   type SharedValue,
   useAnimatedProps,
@@ -30,9 +30,10 @@ export function BearingChip({ bearing }: { bearing: SharedValue<number> }): Reac
       }
     }
   );
-  const animatedProps = useAnimatedProps(
-    () => ({ text: formatDegrees(bearing.value) }) as TextInputProps
-  );
+  const animatedProps = useAnimatedProps(() => {
+    const text = formatDegrees(bearing.value);
+    return { text, defaultValue: text };
+  });
 
   return (
     <Chip icon={Compass} text={`${name} ·`}>

@@ -1,5 +1,5 @@
 import { Canvas, Picture } from "@shopify/react-native-skia";
-import { type ReactElement, useMemo } from "react";
+import { memo, type ReactElement, useMemo } from "react";
 import { StyleSheet } from "react-native";
 import { type SharedValue, useDerivedValue } from "react-native-reanimated";
 import type { PlanArc } from "@/lib/artwork/plan-arcs";
@@ -26,8 +26,8 @@ interface SceneCanvasProps {
   reveal: SharedValue<number>;
 }
 
-/** Draws `scene` on the UI thread. The backdrop is recorded again only when `reveal` changes. */
-export function SceneCanvas({ scene, size, bearing, reveal }: SceneCanvasProps): ReactElement {
+/** Draws `scene` on the UI thread. The backdrop has its own canvas, so a turn does not repaint it. */
+function UnmemoizedSceneCanvas({ scene, size, bearing, reveal }: SceneCanvasProps): ReactElement {
   const { hasLightLabels } = useSettings();
   const frame = useMemo(() => getCardFrame(size), [size]);
   const flashStep = useFlashStep(
@@ -68,9 +68,16 @@ export function SceneCanvas({ scene, size, bearing, reveal }: SceneCanvasProps):
   );
 
   return (
-    <Canvas colorSpace="srgb" style={StyleSheet.absoluteFill}>
-      <Picture picture={backdrop} />
-      <Picture picture={foreground} />
-    </Canvas>
+    <>
+      <Canvas colorSpace="srgb" style={StyleSheet.absoluteFill}>
+        <Picture picture={backdrop} />
+      </Canvas>
+      <Canvas colorSpace="srgb" style={StyleSheet.absoluteFill}>
+        <Picture picture={foreground} />
+      </Canvas>
+    </>
   );
 }
+
+/** Memoized, so that revealing a card changes only a shared value. */
+export const SceneCanvas = memo(UnmemoizedSceneCanvas);

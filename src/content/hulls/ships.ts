@@ -48,7 +48,7 @@ export const DREDGER: Hull = {
   signal: { x: 1.5, z: 13.6 },
   stackSpacing: 2.7,
   shapeHeight: 21.5,
-  sidelight: { x: -17.4, y: 4.05, z: 7.4 },
+  sidelight: { x: -17.4, y: 4.05, z: 5.5 },
   stern: { x: -22, z: 4.2 },
 };
 

@@ -11,6 +11,9 @@ const SMALLEST_WHOLE_VESSEL_WIDTH = 110;
 /** Towlines and searchlights reach beyond this distance, and may leave the picture. */
 const FARTHEST_FRAMED_X = 200;
 
+/** The share of the length of the hull that a cropped thumbnail is sure to show. */
+const CROPPED_HULL_FRACTION = 0.75;
+
 const UNIT_FRAME = createFrame({
   width: 0,
   height: 0,
@@ -48,11 +51,11 @@ function fitPositions(
       width,
       height,
       centerX: width / 2 - ((x[0] + x[1]) / 2) * scale,
-      waterlineY: height * 0.47 - ((y[0] + y[1]) / 2) * scale,
+      waterlineY: height * 0.48 - ((y[0] + y[1]) / 2) * scale,
       horizontalScale: scale,
       verticalScale: scale,
     },
-    Math.min(8 * scale, 2.8)
+    Math.min(7.2 * scale, 3)
   );
 }
 
@@ -73,14 +76,10 @@ export function getThumbnailFrame(
       return fitPositions(signals, bearingDegrees, size, 19);
     }
     const hullPositions = isCropped
-      ? signals.map((signal) => ({ ...signal, z: 8 }))
+      ? getMeshPositions(mesh).map(({ x, y, z }) => ({ x: x * CROPPED_HULL_FRACTION, y, z }))
       : [mesh, vessel.companion?.mesh].flatMap((item) => (item ? getMeshPositions(item) : []));
-    const frame = fitPositions(
-      [...hullPositions, ...signals],
-      bearingDegrees,
-      size,
-      isCropped ? 10 : 6
-    );
+    const glowTops = signals.map((signal) => ({ ...signal, z: signal.z + 10 }));
+    const frame = fitPositions([...hullPositions, ...glowTops], bearingDegrees, size, 8);
     // A low vessel sits lower than the center, so that the sky fills most of the picture.
     const shift = Math.max(0, size.height * 0.72 - frame.waterlineY);
     return { ...frame, waterlineY: frame.waterlineY + shift, horizonY: frame.horizonY + shift };

@@ -35,7 +35,7 @@ export function getPlanArcs({ lights }: Configuration): PlanArc[] {
       ring.map((light) => ({
         ...light,
         radiusFraction: getRadiusFraction(ringIndex),
-        isFilled: false,
+        isFilled: inner.length === 0 && ringIndex === 0,
       }))
     ),
   ];

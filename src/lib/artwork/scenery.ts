@@ -72,22 +72,25 @@ function createRocks({ footprint }: Model): Part[] {
   ];
 }
 
-/** Nested translucent triangles in two planes, which read as a cone of light from any side. */
-function createBeam(source: Vector, target: Vector, spreads: Vector[], color: string): Face[] {
+/** Nested translucent lobes, which fade toward their edges and read as a beam from any side. */
+function createBeam(source: Vector, reach: Vector, spreads: Vector[], color: string): Face[] {
   return spreads.flatMap((spread) =>
-    [1, 0.66, 0.33].map(
-      (factor): Face => ({
-        ...createSheet(
-          [
-            source,
-            addVectors(target, scaleVector(spread, factor)),
-            addVectors(target, scaleVector(spread, -factor)),
-          ],
-          color
-        ),
-        material: "glow",
-      })
-    )
+    getSteps([1, 0.35], 6).map((size): Face => {
+      const getPoint = (along: number, across: number): Vector =>
+        addVectors(
+          source,
+          addVectors(scaleVector(reach, along * size), scaleVector(spread, across * size ** 1.6))
+        );
+      const points = [
+        source,
+        getPoint(0.8, 1),
+        getPoint(0.95, 0.7),
+        getPoint(1, 0),
+        getPoint(0.95, -0.7),
+        getPoint(0.8, -1),
+      ];
+      return { ...createSheet(points, color), material: "glow" };
+    })
   );
 }
 
@@ -102,12 +105,12 @@ function createSearchlight(): Part[] {
       ...createSolid(
         ...createBeam(
           source,
-          [520, 330, 50],
+          [150, 80, -6],
           [
-            [0, 0, 34],
-            [-24, 36, 0],
+            [0, 0, 20],
+            [-10, 19, 0],
           ],
-          `${LAMP_COLOR}14`
+          `${LAMP_COLOR}16`
         ),
         createLamp(source, 5)
       ),
@@ -123,15 +126,7 @@ function createDeckLights(): Part[] {
       return {
         ...createSolid(
           createLines([[x, side * 37, 25], lamp], PAINTS.steel, 1),
-          ...createBeam(
-            lamp,
-            [x, side * 37, 25],
-            [
-              [34, 0, 0],
-              [0, 14, 0],
-            ],
-            `${LAMP_COLOR}1c`
-          ),
+          ...createBeam(lamp, [0, 0, -42], [[38, 0, 0]], `${LAMP_COLOR}12`),
           createLamp(lamp, 3)
         ),
         sortPoint: [x, side * 44, 60],

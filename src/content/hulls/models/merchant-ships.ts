@@ -306,6 +306,9 @@ export function createDredger(): Model {
       glazing: [59, 64.5],
     }),
     createRoof([-122, -79], 67, 37, PAINTS.cream),
+    ...createOnBothSides((side) =>
+      createBlock({ x: [-120, -110], y: side * 33, z: [43, 54], halfWidth: 4, color: PAINTS.black })
+    ),
     createFunnel([-143, -129], [18, 70], PAINTS.yellow),
     createBlock({ x: [-70, 70], z: [18, 29], halfWidth: 29, color: PAINTS.charcoal, ribPitch: 10 }),
     ...[-66, 16].map((x) =>
