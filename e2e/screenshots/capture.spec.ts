@@ -1,10 +1,6 @@
 import { test } from "@playwright/test";
-import { JOURNEYS } from "../states";
-import { openApp } from "../support";
+import { JOURNEYS, runJourney } from "../journeys/all-journeys";
 import { enlargeText } from "./enlarge-text";
-
-/** Longer than the longest animation. */
-const SETTLE_MS = 900;
 
 const PHONES = [
   { name: "320x568", viewport: { width: 320, height: 568 }, insets: { top: 20, bottom: 0 } },
@@ -27,9 +23,7 @@ for (const { phone, colorScheme, hasLargeText } of VARIANTS) {
       test(journey.name, async ({ page, context }) => {
         const devTools = await context.newCDPSession(page);
         await devTools.send("Emulation.setSafeAreaInsetsOverride", { insets: phone.insets });
-        await openApp(page, journey.query);
-        await journey.run(page, async (stateName) => {
-          await page.waitForTimeout(SETTLE_MS);
+        await runJourney(page, journey, async (stateName) => {
           if (hasLargeText) {
             await page.evaluate(enlargeText);
           }
