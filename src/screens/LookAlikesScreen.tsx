@@ -17,8 +17,8 @@ export function LookAlikesScreen({ route }: ScreenProps<"LookAlikes">): ReactEle
         emptyState={
           <EmptyState
             icon={BadgeCheck}
-            message="No other vessel in the library looks like this. Go back and turn her to check another bearing."
-            title="No mistaking her"
+            message="No other vessel in the library looks like this. Go back to try another bearing or time of day."
+            title="No look-alikes here"
             tone="success"
           />
         }

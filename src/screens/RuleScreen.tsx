@@ -19,7 +19,7 @@ export function RuleScreen({ route }: ScreenProps<"Rule">): ReactElement {
   return (
     <Screen header={<BackHeader title={formatCitation(rule.citation)} />}>
       <View className="gap-1 px-1 pb-1">
-        <Text role="heading" variant="title">
+        <Text role="heading" variant="heading">
           {formatText(rule.title)}
         </Text>
         {rule.introduction ? (

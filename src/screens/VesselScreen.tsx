@@ -8,11 +8,13 @@ import { VesselLinks } from "@/components/reference/VesselLinks";
 import { BackHeader } from "@/components/ui/header";
 import { Screen, useContentWidth } from "@/components/ui/screen";
 import { SegmentedControl } from "@/components/ui/segmented-control";
+import { Text } from "@/components/ui/text";
 import { getConfiguration } from "@/content/configurations";
 import { getVessel } from "@/content/vessels";
 import { useSectorBearing } from "@/hooks/useSectorBearing";
 import { useTerms } from "@/hooks/useTerms";
 import { BOW_BEARING_DEGREES } from "@/lib/colregs/identify";
+import { splitVesselName } from "@/lib/reference/format";
 import { getVesselScene } from "@/lib/reference/illustrations";
 import type { ScreenProps } from "@/navigation/routes";
 
@@ -29,6 +31,7 @@ const ARTWORK_WINDOW_FRACTION = 0.37;
 export function VesselScreen({ navigation, route }: ScreenProps<"Vessel">): ReactElement {
   const { configurationId, bearingDegrees = BOW_BEARING_DEGREES, timeOfDay } = route.params;
   const { formatText } = useTerms();
+  const { title, detail } = splitVesselName(formatText(getVessel(configurationId).name));
   const [lighting, setLighting] = useState<Lighting>(timeOfDay === "day" ? "day" : "dusk");
   const bearing = useSharedValue(bearingDegrees);
   const sectorDegrees = useSectorBearing(bearing, bearingDegrees);
@@ -46,7 +49,12 @@ export function VesselScreen({ navigation, route }: ScreenProps<"Vessel">): Reac
     navigation.navigate("LookAlikes", { scene: { ...scene, bearingDegrees: bearing.get() } });
 
   return (
-    <Screen header={<BackHeader title={formatText(getVessel(configurationId).name)} />}>
+    <Screen header={<BackHeader title={title} />}>
+      {detail !== null && (
+        <Text className="px-1" tone="muted-foreground" variant="medium">
+          {detail}
+        </Text>
+      )}
       <View style={{ height: Math.round(artworkHeight) }}>
         <VesselArtwork
           bearing={bearing}

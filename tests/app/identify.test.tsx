@@ -22,8 +22,8 @@ describe("Identify", () => {
   it("lists complete matches first, each with its bearing", async () => {
     await enterKeys("Red", "Red", "White");
     const [firstRow, secondRow, thirdRow] = screen.getAllByTestId("vessel-row");
-    expect(firstRow).toHaveTextContent("Not under command, making wayFrom astern");
-    expect(secondRow).toHaveTextContent("Aground, under 50 mFrom any bearing");
+    expect(firstRow).toHaveTextContent("Aground, under 50 mFrom any bearing");
+    expect(secondRow).toHaveTextContent("Not under command, making wayFrom astern");
     expect(thirdRow).toHaveTextContent(/1 more light$/);
   });
 
@@ -80,6 +80,6 @@ describe("Identify", () => {
   it("opens the viewer at the bearing of the match", async () => {
     await enterKeys("Yellow", "White");
     await pressText("Towing, under 50 m, short tow");
-    expect(screen.getByText("Towing light").parent.parent).toHaveTextContent(/in view/);
+    expect(screen.getByText(/^Astern/)).toBeOnTheScreen();
   });
 });

@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { screen, within } from "@testing-library/react-native";
 import { createSettings } from "../support/factories";
 import { pressButton, pressText, renderApp } from "../support/render-app";
 
@@ -37,5 +37,37 @@ describe("Rules", () => {
     await pressText("Rule 29");
     await pressButton("Pilot vessel, under way");
     expect(screen.getByText("White over red")).toBeOnTheScreen();
+  });
+});
+
+describe("Rule panel", () => {
+  async function openPanel() {
+    await openRules();
+    await pressText("Rule 29");
+    await pressButton("Pilot vessel, under 50 m, at anchor");
+    await pressText("Rule 29(a)(iii)");
+    return within(screen.getByTestId("rule-panel"));
+  }
+
+  it("shows the whole rule with the cited paragraph highlighted", async () => {
+    const panel = await openPanel();
+    expect(panel.getByTestId("cited-paragraph")).toHaveTextContent(/^\(a\) On pilotage duty/);
+    expect(panel.getByText("(b) Off duty")).toBeOnTheScreen();
+  });
+
+  it("describes the picture beside a paragraph", async () => {
+    const panel = await openPanel();
+    expect(panel.getByRole("img", { name: /white over red/ })).toBeOnTheScreen();
+  });
+
+  it("says once that the text is a study wording", async () => {
+    const panel = await openPanel();
+    expect(panel.getAllByText(/study wording/)).toHaveLength(1);
+  });
+
+  it("closes on Got it", async () => {
+    await openPanel();
+    await pressButton("Got it");
+    expect(screen.queryByTestId("rule-panel")).toBeNull();
   });
 });

@@ -1,10 +1,11 @@
 import Undo2 from "lucide-react-native/icons/undo-2";
 import type { ReactElement } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 import { Button } from "@/components/ui/button";
 import { SegmentedControl } from "@/components/ui/segmented-control";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
+import { useIsCompact } from "@/hooks/useIsCompact";
 import type { ObservationEntry } from "@/hooks/useObservation";
 import { useTerms } from "@/hooks/useTerms";
 import { playSelectionHaptic } from "@/lib/haptics";
@@ -17,9 +18,9 @@ const PREVIEW_HEIGHT_UNITS = 84;
 
 export function ObservationKeypad({ entry }: { entry: ObservationEntry }): ReactElement {
   const { formatText } = useTerms();
-  const { width, fontScale } = useWindowDimensions();
+  const isCompact = useIsCompact(THREE_COLUMN_MIN_WIDTH);
   const { observation, entryCount } = entry;
-  const basisClassName = width / fontScale < THREE_COLUMN_MIN_WIDTH ? "basis-2/5" : "basis-[28%]";
+  const basisClassName = isCompact ? "basis-2/5" : "basis-[28%]";
   const isEmpty = entryCount === 0;
   const isFull = entryCount >= MAX_ENTRY_COUNT;
   return (
@@ -43,7 +44,7 @@ export function ObservationKeypad({ entry }: { entry: ObservationEntry }): React
           {OBSERVATION_KEYS[observation.timeOfDay].map((key) => (
             <Touchable
               aria-label={`Add ${key.label}`}
-              className={`min-h-21 grow items-center justify-center gap-1 rounded-control border border-border bg-surface py-2 ${basisClassName} ${isFull ? "opacity-50" : ""}`}
+              className={`grow items-center gap-1 rounded-control border border-border bg-surface py-2 ${basisClassName} ${isFull ? "opacity-50" : ""}`}
               disabled={isFull}
               key={key.label}
               onPress={() => {
@@ -59,23 +60,27 @@ export function ObservationKeypad({ entry }: { entry: ObservationEntry }): React
           ))}
         </View>
       </View>
-      <View className="-my-1 flex-row flex-wrap items-center gap-x-4 px-1">
+      <View
+        className={`-my-1 items-start gap-x-3 px-1 ${isCompact ? "flex-col-reverse" : "flex-row"}`}
+      >
         <Text
-          className="grow basis-1/3"
+          className={isCompact ? "" : "flex-1 pt-3.5"}
           testID="observation"
           tone={isEmpty ? "muted-foreground" : "foreground"}
           variant={isEmpty ? "caption" : "label"}
         >
-          {formatObservation(observation) || "Top one first"}
+          {formatObservation(observation) || "Start at the top"}
         </Text>
-        <Button
-          disabled={isEmpty}
-          icon={Undo2}
-          label="Undo"
-          onPress={entry.removeLastKey}
-          variant="link"
-        />
-        <Button disabled={isEmpty} label="Clear" onPress={entry.clearKeys} variant="link" />
+        <View className="flex-row gap-4">
+          <Button
+            disabled={isEmpty}
+            icon={Undo2}
+            label="Undo"
+            onPress={entry.removeLastKey}
+            variant="link"
+          />
+          <Button disabled={isEmpty} label="Clear" onPress={entry.clearKeys} variant="link" />
+        </View>
       </View>
     </View>
   );

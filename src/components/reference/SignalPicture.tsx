@@ -14,6 +14,9 @@ const SHAPE_GAP = 3;
 const VIEW_WIDTH = 24;
 const VERTICAL_MARGIN = 3;
 
+/** Visible on both skies. */
+const PLACEHOLDER_COLOR = "#6B7FA3";
+
 const RAY_PATH =
   "M4.2 4.2L6.4 6.4M-4.2 4.2L-6.4 6.4M4.2 -4.2L6.4 -6.4M-4.2 -4.2L-6.4 -6.4M6 0H9M-6 0H-9";
 
@@ -94,6 +97,15 @@ export function SignalPicture({
           viewBox={`${-VIEW_WIDTH / 2} ${-viewHeight / 2} ${VIEW_WIDTH} ${viewHeight}`}
           width="100%"
         >
+          {glyphs.length === 0 && (
+            <Circle
+              fill="none"
+              r={4.2}
+              stroke={PLACEHOLDER_COLOR}
+              strokeDasharray="1.7 1.6"
+              strokeWidth={0.5}
+            />
+          )}
           {placedGlyphs.map(({ centerY, element }) => (
             <G key={centerY} transform={`translate(0 ${centerY})`}>
               {element}

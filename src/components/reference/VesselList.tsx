@@ -6,11 +6,14 @@ import { ListRow } from "@/components/ui/list-row";
 import { SectionTitle } from "@/components/ui/section";
 import { Divider } from "@/components/ui/surface";
 import { getVessel } from "@/content/vessels";
+import { useIsCompact } from "@/hooks/useIsCompact";
 import { useOpenVessel } from "@/hooks/useOpenVessel";
 import { useTerms } from "@/hooks/useTerms";
 import type { VesselListItem, VesselListSection } from "@/lib/reference/vessel-sections";
 
 const THUMBNAIL_SIZE = 64;
+/** Below this window width, divided by the font scale, the name takes the chevron's space. */
+const CHEVRON_MIN_WIDTH = 350;
 
 interface VesselRowProps extends VesselListItem {
   isFirst: boolean;
@@ -21,6 +24,7 @@ interface VesselRowProps extends VesselListItem {
 const VesselRow = memo(({ scene, subtitle, isFirst, isLast }: VesselRowProps): ReactElement => {
   const { formatText } = useTerms();
   const openVessel = useOpenVessel();
+  const isCompact = useIsCompact(CHEVRON_MIN_WIDTH);
   return (
     <View
       className={cx(
@@ -31,6 +35,7 @@ const VesselRow = memo(({ scene, subtitle, isFirst, isLast }: VesselRowProps): R
     >
       {!isFirst && <Divider />}
       <ListRow
+        hasChevron={!isCompact}
         leading={
           <SceneThumbnail height={THUMBNAIL_SIZE} isRevealed scene={scene} width={THUMBNAIL_SIZE} />
         }

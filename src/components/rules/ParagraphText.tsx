@@ -2,11 +2,14 @@ import type { ReactElement, ReactNode } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { Text } from "@/components/ui/text";
 import type { Paragraph } from "@/content/rules/types";
+import { useIsCompact } from "@/hooks/useIsCompact";
 import { useTerms } from "@/hooks/useTerms";
 
 /** The widths of the label column at a font scale of 1. */
 const NUMBER_WIDTH = 28;
 const BULLET_WIDTH = 14;
+/** Below this window width, divided by the font scale, `trailing` moves under the heading. */
+const INLINE_TRAILING_MIN_WIDTH = 290;
 
 interface ParagraphTextProps {
   paragraph: Paragraph;
@@ -24,10 +27,11 @@ export function ParagraphText({
 }: ParagraphTextProps): ReactElement {
   const { formatText } = useTerms();
   const fontScale = Math.min(useWindowDimensions().fontScale, 2);
+  const isCompact = useIsCompact(INLINE_TRAILING_MIN_WIDTH);
   return (
     <View className="gap-2">
-      <View className="flex-row items-center gap-2">
-        <Text className="flex-1" role="heading" variant="strong">
+      <View className={isCompact ? "gap-2" : "flex-row items-center justify-between gap-2"}>
+        <Text className="shrink" role="heading" variant="strong">
           {`${paragraph.label} ${formatText(paragraph.heading)}`.trim()}
         </Text>
         {trailing}

@@ -22,7 +22,6 @@ export function ParagraphThumbnails({ scene }: { scene: VesselScene }): ReactEle
         >
           <SceneThumbnail
             height={THUMBNAIL_SIZE}
-            isRevealed
             scene={{ ...scene, timeOfDay }}
             width={THUMBNAIL_SIZE}
           />

@@ -79,7 +79,7 @@ function PanelParagraphs({ rule, citation }: { rule: Rule; citation: string }): 
   const citedOffsetRef = useRef(0);
   const citedParagraph = findCitedParagraph(rule, citation);
 
-  // The offset and the content size are measured in either order, so both events scroll.
+  // The paragraph, the content and the viewport are measured in any order, so each event scrolls.
   const scrollToCitedParagraph = (): void =>
     scrollRef.current?.scrollTo({ y: citedOffsetRef.current, animated: false });
   const handleCitedLayout = ({ nativeEvent }: LayoutChangeEvent): void => {
@@ -88,7 +88,11 @@ function PanelParagraphs({ rule, citation }: { rule: Rule; citation: string }): 
   };
 
   return (
-    <BottomSheetScrollView onContentSizeChange={scrollToCitedParagraph} ref={scrollRef}>
+    <BottomSheetScrollView
+      onContentSizeChange={scrollToCitedParagraph}
+      onLayout={scrollToCitedParagraph}
+      ref={scrollRef}
+    >
       {rule.introduction ? (
         <Text className="px-7.5 pb-2" tone="muted-foreground">
           {formatText(rule.introduction)}

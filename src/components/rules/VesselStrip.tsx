@@ -8,8 +8,8 @@ import { useOpenVessel } from "@/hooks/useOpenVessel";
 import { useTerms } from "@/hooks/useTerms";
 import type { VesselScene } from "@/lib/colregs/types";
 
-const TILE_WIDTH = 128;
-const THUMBNAIL_HEIGHT = 96;
+const TILE_WIDTH = 140;
+const THUMBNAIL_HEIGHT = 104;
 
 /** A row of vessels that scrolls sideways; each opens the viewer. */
 export function VesselStrip({ scenes }: { scenes: readonly VesselScene[] }): ReactElement {

@@ -6,6 +6,7 @@ const RESTRICTED_KEYWORDS = ["RAM", "restricted in her ability to {manoeuvre}"];
  */
 export const SEARCH_KEYWORDS: Readonly<Record<string, readonly string[]>> = {
   power: ["motorboat", "motor vessel", "powerboat"],
+  "or-more": ["ship"],
   composite: ["power-driven", "pushing", "tug", "barge"],
   sailing: ["sailing", "{sailingVessel}", "yacht"],
   oars: ["rowing boat", "rowboat", "dinghy"],
@@ -17,8 +18,9 @@ export const SEARCH_KEYWORDS: Readonly<Record<string, readonly string[]>> = {
   pushed: ["barge"],
   submerged: ["towed"],
   dracone: ["partly submerged tow", "towed"],
-  trawling: ["trawler", "fishing"],
-  seining: ["purse seiner", "fishing"],
+  trawling: ["trawler", "fishing boat"],
+  fishing: ["fishing boat"],
+  seining: ["purse seiner", "fishing boat"],
   "not-under-command": ["NUC"],
   restricted: RESTRICTED_KEYWORDS,
   diving: ["diver", "flag A", ...RESTRICTED_KEYWORDS],

@@ -150,7 +150,10 @@ const findBestMatch = (
   return best;
 };
 
-/** Returns one match for each vessel that could show `observation`, the most complete first. */
+/**
+ * Returns one match for each vessel that could show `observation`: the most complete first, and
+ * among equals the one that matches from the most sectors.
+ */
 export const identifyVessels = (observation: Observation): IdentifyMatch[] => {
   const { timeOfDay } = observation;
   const names =
@@ -165,5 +168,8 @@ export const identifyVessels = (observation: Observation): IdentifyMatch[] => {
       matches.push(match);
     }
   }
-  return matches.sort((first, second) => first.missingCount - second.missingCount);
+  return matches.sort(
+    (first, second) =>
+      first.missingCount - second.missingCount || second.sectors.length - first.sectors.length
+  );
 };

@@ -112,6 +112,9 @@ const getScenesBySignature = (
   return scenes;
 };
 
+export const isSameFromAnyBearing = (scene: VesselScene): boolean =>
+  getScenesBySignature(scene.configurationId, scene).size === 1;
+
 /** Returns a test that rules out most configurations before any signature is computed. */
 const createCandidateFilter = (scene: VesselScene): ((candidate: Configuration) => boolean) => {
   if (scene.timeOfDay === "day") {

@@ -47,20 +47,25 @@ const getCommonLength = (query: string, startIndex: number, term: string): numbe
   return length;
 };
 
+const isInsideNumber = (text: string, index: number): boolean =>
+  DIGIT_PATTERN.test(text.charAt(index - 1)) && DIGIT_PATTERN.test(text.charAt(index));
+
 /** Returns true if `query` can be cut into parts that each begin one of `terms`. */
 const matchesTerms = (query: string, terms: readonly string[]): boolean => {
   // Iterating a Set visits the indexes that are added on the way.
   const partStartIndexes = new Set([0]);
   for (const startIndex of partStartIndexes) {
-    const longestLength = Math.max(
-      ...terms.map((term) => getCommonLength(query, startIndex, term))
-    );
-    if (startIndex + longestLength === query.length) {
-      return true;
-    }
     const shortestLength = DIGIT_PATTERN.test(query.charAt(startIndex)) ? 2 : MINIMUM_PART_LENGTH;
-    for (let length = shortestLength; length <= longestLength; length += 1) {
-      partStartIndexes.add(startIndex + length);
+    for (const term of terms) {
+      const commonLength = getCommonLength(query, startIndex, term);
+      if (startIndex + commonLength === query.length) {
+        return true;
+      }
+      for (let length = shortestLength; length <= commonLength; length += 1) {
+        if (!isInsideNumber(term, length)) {
+          partStartIndexes.add(startIndex + length);
+        }
+      }
     }
   }
   return false;

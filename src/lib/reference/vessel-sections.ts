@@ -3,7 +3,7 @@ import { getConfiguration } from "@/content/configurations";
 import type { BearingSector } from "@/content/types";
 import type { Vessel } from "@/content/vessels";
 import type { IdentifyMatch } from "@/lib/colregs/identify";
-import { findLookAlikeScenes } from "@/lib/colregs/signature";
+import { findLookAlikeScenes, isSameFromAnyBearing } from "@/lib/colregs/signature";
 import type { VesselScene } from "@/lib/colregs/types";
 import { getBearingName } from "@/lib/colregs/visibility";
 import { formatCitation } from "./citations";
@@ -23,6 +23,7 @@ export interface VesselListSection {
 }
 
 const SECTOR_COUNT = 4;
+const ANY_BEARING_TEXT = "From any bearing";
 
 const hasItems = (section: VesselListSection): boolean => section.data.length > 0;
 
@@ -41,7 +42,7 @@ export const getCategorySections = (vessels: readonly Vessel[]): VesselListSecti
 /** Formats sectors as "From astern", "From starboard or port" or "From any bearing". */
 const formatSectors = (sectors: readonly BearingSector[]): string => {
   if (sectors.length === SECTOR_COUNT) {
-    return "From any bearing";
+    return ANY_BEARING_TEXT;
   }
   return `From ${[sectors.slice(0, -1).join(", "), sectors.at(-1)].filter(Boolean).join(" or ")}`;
 };
@@ -64,7 +65,9 @@ export const getMatchSections = (matches: readonly IdentifyMatch[]): VesselListS
 export const getLookAlikeSections = (scene: VesselScene): VesselListSection[] => {
   const data = findLookAlikeScenes(scene).map((lookAlike) => ({
     scene: lookAlike,
-    subtitle: getBearingName(lookAlike.bearingDegrees),
+    subtitle: isSameFromAnyBearing(lookAlike)
+      ? ANY_BEARING_TEXT
+      : `From ${getBearingName(lookAlike.bearingDegrees).toLowerCase()}`,
   }));
   return [{ key: "look-alikes", title: "Could also be", data }].filter(hasItems);
 };
