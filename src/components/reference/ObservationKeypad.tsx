@@ -44,7 +44,7 @@ export function ObservationKeypad({ entry }: { entry: ObservationEntry }): React
           {OBSERVATION_KEYS[observation.timeOfDay].map((key) => (
             <Touchable
               aria-label={`Add ${key.label}`}
-              className={`grow items-center gap-1 rounded-control border border-border bg-surface py-2 ${basisClassName} ${isFull ? "opacity-50" : ""}`}
+              className={`grow items-center gap-1 rounded-control border border-border bg-surface px-0.5 py-2 ${basisClassName} ${isFull ? "opacity-50" : ""}`}
               disabled={isFull}
               key={key.label}
               onPress={() => {
