@@ -14,26 +14,26 @@ export function OnboardingScreen(): ReactElement {
   const { height } = useWindowDimensions();
   const selectCertification = useSelectCertification();
   return (
-    <View className="flex-1 bg-night" style={{ paddingTop: insets.top }}>
-      <ScrollView bounces={false} contentContainerClassName="grow">
-        <View style={{ height: Math.round(height * HERO_HEIGHT_FRACTION) }}>
-          <HeroArtwork variant="onboarding" />
+    <View className="flex-1 bg-background">
+      <View className="bg-night" style={{ height: insets.top }} />
+      <ScrollView bounces={false} contentContainerStyle={{ paddingBottom: insets.bottom }}>
+        <View className="rounded-b-[24px] bg-night">
+          <View style={{ height: Math.round(height * HERO_HEIGHT_FRACTION) }}>
+            <HeroArtwork variant="onboarding" />
+          </View>
+          <View className="gap-1 px-4 pb-5">
+            <Text role="heading" tone="night-foreground" variant="title">
+              Masthead
+            </Text>
+            <Text tone="night-muted">
+              Know every light and shape at sea. Pick your course and the cards will use its words.
+            </Text>
+          </View>
         </View>
-        <View className="gap-1 px-4 pb-5">
-          <Text role="heading" tone="night-foreground" variant="title">
-            Masthead
-          </Text>
-          <Text tone="night-muted">
-            Know every light and shape at sea. Pick your course and the cards will use its words.
-          </Text>
-        </View>
-        <View
-          className="grow gap-3 rounded-t-[24px] bg-background px-4 pt-4"
-          style={{ paddingBottom: insets.bottom }}
-        >
+        <View className="gap-3 p-4">
           <RecoveryNotice />
           <CertificationPicker onSelect={selectCertification} />
-          <Text className="pb-4 text-center" tone="muted-foreground" variant="caption">
+          <Text className="text-center" tone="muted-foreground" variant="caption">
             Free and offline, with no account. You can change course later.
           </Text>
         </View>

@@ -4,10 +4,11 @@ import ScanEye from "lucide-react-native/icons/scan-eye";
 import Ship from "lucide-react-native/icons/ship";
 import Timer from "lucide-react-native/icons/timer";
 import type { ReactElement } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
+import { useScaledWidth } from "@/hooks/useScaledWidth";
 
 const TOOLS = [
   { routeName: "Vessels", label: "Vessels", icon: Ship },
@@ -16,13 +17,12 @@ const TOOLS = [
   { routeName: "ExamSetup", label: "Mock exam", icon: Timer },
 ] as const;
 
-/** The window width, at a font scale of 1, below which four labels do not fit in a row. */
+/** The scaled width below which four labels do not fit in a row. */
 const SINGLE_ROW_MIN_WIDTH = 370;
 
 export function ToolTiles(): ReactElement {
   const navigation = useNavigation();
-  const { width, fontScale } = useWindowDimensions();
-  const basisClassName = width / fontScale < SINGLE_ROW_MIN_WIDTH ? "basis-2/5" : "basis-1/5";
+  const basisClassName = useScaledWidth() < SINGLE_ROW_MIN_WIDTH ? "basis-2/5" : "basis-1/5";
   return (
     <View className="flex-row flex-wrap gap-2">
       {TOOLS.map(({ routeName, label, icon }) => (

@@ -11,6 +11,7 @@ import { ListSurface } from "@/components/ui/surface";
 import { Text } from "@/components/ui/text";
 import { LAYER_NAMES } from "@/content/layers";
 import type { Layer } from "@/content/types";
+import { useScaledWidth } from "@/hooks/useScaledWidth";
 import { useTerms } from "@/hooks/useTerms";
 import type { LayerCounts } from "@/lib/study/statistics";
 
@@ -21,6 +22,9 @@ const LAYER_ICONS: Readonly<Record<Layer, LucideIcon>> = {
   4: Compass,
 };
 
+/** The scaled width below which the longest name and its count do not fit on one line. */
+const SINGLE_LINE_MIN_WIDTH = 370;
+
 interface LayerRowProps {
   counts: LayerCounts;
   hasStateCounts: boolean;
@@ -28,6 +32,7 @@ interface LayerRowProps {
 
 function LayerRow({ counts, hasStateCounts }: LayerRowProps): ReactElement {
   const { formatText } = useTerms();
+  const isStacked = useScaledWidth() < SINGLE_LINE_MIN_WIDTH;
   const { layer, learning, mastered, total } = counts;
   return (
     <View accessible className="flex-row items-center gap-3 px-4 py-3">
@@ -36,7 +41,7 @@ function LayerRow({ counts, hasStateCounts }: LayerRowProps): ReactElement {
         tone={counts.new < total ? "primary" : "muted-foreground"}
       />
       <View className="flex-1 gap-2">
-        <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
+        <View className={isStacked ? "" : "flex-row items-baseline justify-between"}>
           <Text variant="strong">{formatText(LAYER_NAMES[layer])}</Text>
           {!hasStateCounts && (
             <Text

@@ -2,6 +2,7 @@ import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
 import { type ReactElement, type ReactNode, type Ref, useContext } from "react";
 import { ScrollView, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useColorToken } from "@/hooks/useColorToken";
 
 export const GUTTER = 16;
 const MAX_WIDTH = 560;
@@ -20,6 +21,16 @@ interface ScreenProps {
   isScrollable?: boolean;
   scrollRef?: Ref<ScrollView>;
   children: ReactNode;
+}
+
+/** Its shadow, in the background color, fades out the content that scrolls under it. */
+function ScreenFooter({ children }: { children: ReactNode }): ReactElement {
+  const boxShadow = `0 -6px 8px ${useColorToken("background")}`;
+  return (
+    <View className="gap-2 bg-background px-4 pt-1 pb-3" style={{ boxShadow }}>
+      {children}
+    </View>
+  );
 }
 
 /** Keeps its content inside the safe area, with a gutter of 16 and a gap of 12. */
@@ -50,7 +61,7 @@ export function Screen({
         ) : (
           children
         )}
-        {footer && <View className="gap-2 px-4 pt-2 pb-3">{footer}</View>}
+        {footer && <ScreenFooter>{footer}</ScreenFooter>}
       </View>
     </View>
   );

@@ -35,7 +35,8 @@ function Backdrop(props: BottomSheetBackdropProps): ReactElement {
       accessibilityLabel="Close"
       appearsOnIndex={0}
       disappearsOnIndex={-1}
-      opacity={0.6}
+      opacity={0.65}
+      style={[props.style, { backgroundColor: useColorToken("night") }]}
     />
   );
 }
