@@ -8,7 +8,7 @@ import { View } from "react-native";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
-import { useScaledWidth } from "@/hooks/useScaledWidth";
+import { useIsCompact } from "@/hooks/useIsCompact";
 
 const TOOLS = [
   { routeName: "Vessels", label: "Vessels", icon: Ship },
@@ -17,12 +17,12 @@ const TOOLS = [
   { routeName: "ExamSetup", label: "Mock exam", icon: Timer },
 ] as const;
 
-/** The scaled width below which four labels do not fit in a row. */
+/** The window width below which four labels do not fit in a row. */
 const SINGLE_ROW_MIN_WIDTH = 370;
 
 export function ToolTiles(): ReactElement {
   const navigation = useNavigation();
-  const basisClassName = useScaledWidth() < SINGLE_ROW_MIN_WIDTH ? "basis-2/5" : "basis-1/5";
+  const basisClassName = useIsCompact(SINGLE_ROW_MIN_WIDTH) ? "basis-2/5" : "basis-1/5";
   return (
     <View className="flex-row flex-wrap gap-2">
       {TOOLS.map(({ routeName, label, icon }) => (

@@ -11,7 +11,7 @@ import { ListSurface } from "@/components/ui/surface";
 import { Text } from "@/components/ui/text";
 import { LAYER_NAMES } from "@/content/layers";
 import type { Layer } from "@/content/types";
-import { useScaledWidth } from "@/hooks/useScaledWidth";
+import { useIsCompact } from "@/hooks/useIsCompact";
 import { useTerms } from "@/hooks/useTerms";
 import type { LayerCounts } from "@/lib/study/statistics";
 
@@ -22,7 +22,7 @@ const LAYER_ICONS: Readonly<Record<Layer, LucideIcon>> = {
   4: Compass,
 };
 
-/** The scaled width below which the longest name and its count do not fit on one line. */
+/** The window width below which the longest name and its count do not fit on one line. */
 const SINGLE_LINE_MIN_WIDTH = 370;
 
 interface LayerRowProps {
@@ -32,7 +32,7 @@ interface LayerRowProps {
 
 function LayerRow({ counts, hasStateCounts }: LayerRowProps): ReactElement {
   const { formatText } = useTerms();
-  const isStacked = useScaledWidth() < SINGLE_LINE_MIN_WIDTH;
+  const isStacked = useIsCompact(SINGLE_LINE_MIN_WIDTH);
   const { layer, learning, mastered, total } = counts;
   return (
     <View accessible className="flex-row items-center gap-3 px-4 py-3">

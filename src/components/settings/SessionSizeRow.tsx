@@ -2,11 +2,12 @@ import Layers from "lucide-react-native/icons/layers";
 import Minus from "lucide-react-native/icons/minus";
 import Plus from "lucide-react-native/icons/plus";
 import type { ReactElement } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 import { IconButton } from "@/components/ui/icon-button";
 import { IconTile } from "@/components/ui/icon-tile";
 import { ListRow } from "@/components/ui/list-row";
 import { Text } from "@/components/ui/text";
+import { useIsCompact } from "@/hooks/useIsCompact";
 import { playSelectionHaptic } from "@/lib/haptics";
 import { MAX_CARDS_PER_SESSION, MIN_CARDS_PER_SESSION } from "@/lib/storage/defaults";
 import { useSetCardsPerSession, useSettings } from "@/lib/store/settings";
@@ -51,8 +52,7 @@ function SessionSizeStepper(): ReactElement {
 }
 
 export function SessionSizeRow(): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
-  const isInline = width / fontScale >= MIN_INLINE_WIDTH;
+  const isInline = !useIsCompact(MIN_INLINE_WIDTH);
   return (
     <View>
       <ListRow

@@ -4,10 +4,11 @@ import Coffee from "lucide-react-native/icons/coffee";
 import Sailboat from "lucide-react-native/icons/sailboat";
 import Sandwich from "lucide-react-native/icons/sandwich";
 import { type ReactElement, useCallback } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 import { Button } from "@/components/ui/button";
 import { Surface } from "@/components/ui/surface";
 import { Text } from "@/components/ui/text";
+import { useIsCompact } from "@/hooks/useIsCompact";
 import { tipsAtom } from "@/lib/store/records";
 import { servicesAtom } from "@/lib/store/services";
 import {
@@ -35,8 +36,7 @@ export function TipJar(): ReactElement {
   const tipCount = useAtomValue(tipsAtom).length;
   const loadProducts = useSetAtom(loadTipProductsAtom);
   const purchaseTip = useSetAtom(purchaseTipAtom);
-  const { width, fontScale } = useWindowDimensions();
-  const isRow = width / fontScale >= MIN_ROW_WIDTH;
+  const isRow = !useIsCompact(MIN_ROW_WIDTH);
 
   useFocusEffect(
     useCallback(() => {
