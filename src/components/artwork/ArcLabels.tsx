@@ -21,10 +21,11 @@ interface ArcLabelsProps {
   scene: ArcScene;
   size: Size | null;
   isRevealed: boolean;
+  isCompact: boolean;
 }
 
 /** The name and angle of an arc. The name shows after the answer; the angle unless it is asked. */
-export function ArcLabels({ scene, size, isRevealed }: ArcLabelsProps): ReactElement {
+export function ArcLabels({ scene, size, isRevealed, isCompact }: ArcLabelsProps): ReactElement {
   const { formatText } = useTerms();
   const name =
     scene.arc === "stern" && scene.color === "yellow"
@@ -50,7 +51,7 @@ export function ArcLabels({ scene, size, isRevealed }: ArcLabelsProps): ReactEle
           <Text
             maxFontSizeMultiplier={1}
             tone="night-foreground"
-            variant={(size?.height ?? 0) < 260 ? "strong" : "heading"}
+            variant={isCompact ? "strong" : "heading"}
           >{`${ARC_DEGREES[scene.arc]}°`}</Text>
         </View>
       )}

@@ -20,6 +20,8 @@ import { VesselLabels } from "./VesselLabels";
 
 const FADE_IN_MILLISECONDS = 200;
 const REVEAL_MILLISECONDS = 360;
+/** Below this height, the text over the picture is smaller. */
+const COMPACT_HEIGHT = 270;
 
 interface SceneState {
   key: string;
@@ -87,6 +89,7 @@ export function SceneView({ scene, isRevealed, label, className }: SceneViewProp
     isRevealed
   );
   const [size, updateSize] = useLayoutSize();
+  const isCompact = size !== null && size.height < COMPACT_HEIGHT;
   const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.value }));
 
   useEffect(() => {
@@ -118,11 +121,12 @@ export function SceneView({ scene, isRevealed, label, className }: SceneViewProp
       </Animated.View>
       <View className="pointer-events-none absolute inset-0">
         {scene.kind === "arc" ? (
-          <ArcLabels isRevealed={isRevealed} scene={scene} size={size} />
+          <ArcLabels isCompact={isCompact} isRevealed={isRevealed} scene={scene} size={size} />
         ) : (
           <VesselLabels
             bearing={bearing}
             initialDegrees={initialDegrees}
+            isCompact={isCompact}
             isRevealed={isRevealed}
             key={key}
             label={label}

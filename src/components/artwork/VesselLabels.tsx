@@ -11,6 +11,8 @@ interface VesselLabelsProps {
   initialDegrees: number;
   isRevealed: boolean;
   label?: string;
+  /** On a low card, the hint shrinks and moves to a corner, clear of the hull. */
+  isCompact: boolean;
 }
 
 /** The question's label and, after the answer, the bearing and a hint that goes once she turns. */
@@ -19,6 +21,7 @@ export function VesselLabels({
   initialDegrees,
   isRevealed,
   label,
+  isCompact,
 }: VesselLabelsProps): ReactElement {
   const hintStyle = useAnimatedStyle(() => ({ opacity: bearing.value === initialDegrees ? 1 : 0 }));
   if (!isRevealed) {
@@ -33,9 +36,9 @@ export function VesselLabels({
       <View className="absolute top-2.5 left-2.5">
         <BearingChip bearing={bearing} />
       </View>
-      <View className="absolute inset-x-0 bottom-1.5 items-center">
+      <View className={`absolute inset-x-2 bottom-2 ${isCompact ? "items-start" : "items-center"}`}>
         <Animated.View style={hintStyle}>
-          <Chip icon={MoveHorizontal} text="Drag to turn her" />
+          <Chip icon={MoveHorizontal} text={isCompact ? "Drag" : "Drag to turn her"} />
         </Animated.View>
       </View>
     </>

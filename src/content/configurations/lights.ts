@@ -3,6 +3,8 @@ import type { Light, LightArc, LightColor, Position } from "@/lib/colregs/types"
 
 /** The gap between two separate signals on one mast, as a multiple of the stack spacing. */
 const SIGNAL_GAP = 1.4;
+/** Two stacks on one mast need more, or they read as one column. */
+const STACK_GAP = 1.8;
 /** Annex I 2(a)(ii). */
 const AFTER_MASTHEAD_RISE_METERS = 4.5;
 const LANTERN_HALF_WIDTH_METERS = 0.1;
@@ -80,8 +82,9 @@ export function createMastheadLights(
   { forwardCount = 1, hasAfterLight = hull.length >= 50, signal = [] }: MastheadOptions = {}
 ): Light[] {
   const gap = hull.stackSpacing * SIGNAL_GAP;
+  const signalGap = forwardCount > 1 ? hull.stackSpacing * STACK_GAP : gap;
   const foremast = getStation(hull, "foremast");
-  const lowest = { ...foremast, z: Math.max(foremast.z, getTopHeight(signal) + gap) };
+  const lowest = { ...foremast, z: Math.max(foremast.z, getTopHeight(signal) + signalGap) };
   const forward = createStack(hull, new Array(forwardCount).fill("white"), lowest).map(
     (light): Light => ({ ...light, arc: "masthead" })
   );

@@ -53,9 +53,9 @@ export const TOWED_CONFIGURATIONS: readonly Configuration[] = [
       createWhiteLight(hull, { x: 0, y: -14 }),
     ])
   ),
-  // The middle light is higher, so that the three stay separate when seen end-on.
+  // The middle light is off the centerline, so that the three stay separate when seen end-on.
   defineConfiguration("submerged-tow-over-100m", "24(g)(iii)", LONG_LOG_RAFT, (hull) =>
-    showSubmergedTow(hull, [...createEndLights(hull), createWhiteLight(hull, { x: 0, z: 15 })])
+    showSubmergedTow(hull, [...createEndLights(hull), createWhiteLight(hull, { x: 0, y: 6 })])
   ),
   defineConfiguration("submerged-tow-long-tow", "24(g)(iv)", LOG_RAFT, (hull) => ({
     lights: createEndLights(hull),

@@ -38,7 +38,7 @@ export const SMALL_MOTOR_BOAT = resizeHull(MOTOR_BOAT, "small-motor-boat", 10);
 export const DIVE_BOAT: Hull = {
   id: "dive-boat",
   modelId: "dive-boat",
-  neutralModelId: "workboat",
+  neutralModelId: "motor-boat",
   length: 11,
   breadth: 3.6,
   deckHeight: 0.9,

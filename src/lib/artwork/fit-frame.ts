@@ -8,8 +8,8 @@ import type { PreparedVessel } from "./prepare-vessel";
 
 /** Below this width, a thumbnail shows the lights or shapes large and crops the hull. */
 const SMALLEST_WHOLE_VESSEL_WIDTH = 110;
-/** Towlines and searchlights reach beyond this distance, and may leave the picture. */
-const FARTHEST_FRAMED_X = 200;
+/** A towline or searchlight that reaches farther than this past the bow may leave the picture. */
+const BOW_MARGIN_UNITS = 40;
 
 /** The share of the length of the hull that a cropped thumbnail is sure to show. */
 const CROPPED_HULL_FRACTION = 0.75;
@@ -23,12 +23,12 @@ const UNIT_FRAME = createFrame({
   verticalScale: 1,
 });
 
-function getMeshPositions({ points }: PackedMesh): Position[] {
+function getMeshPositions({ points, footprint }: PackedMesh): Position[] {
   const positions: Position[] = [];
   for (let index = 0; index < points.length; index += 3) {
     positions.push({ x: points[index] ?? 0, y: points[index + 1] ?? 0, z: points[index + 2] ?? 0 });
   }
-  return positions.filter(({ x }) => Math.abs(x) < FARTHEST_FRAMED_X);
+  return positions.filter(({ x }) => x < footprint.x[1] + BOW_MARGIN_UNITS);
 }
 
 /** The largest frame that centers `positions`, which are padded by `padding` drawing units. */

@@ -38,6 +38,12 @@ it.each([
   ["within 5° of the sternlight's limit", "power-under-50m", "night", 244],
   ["just off the bow, where the far sidelight cuts off", "power-under-50m", "night", 3],
   ["where a sidelight lies under the masthead light", "motor-sailing", "night", 12],
+  [
+    "where a red sidelight lies just under a red stack",
+    "constrained-by-draft-50m-or-more",
+    "night",
+    255,
+  ],
   ["where a dredger's side pairs overlap", "dredging-stopped-obstruction-port", "night", 90],
   ["where a minehunter's yard balls overlap", "mine-clearance-under-50m", "day", 90],
 ])("rejects a bearing %s", (_title, id, timeOfDay, bearingDegrees) => {

@@ -1,11 +1,13 @@
 import { projectLights, projectShapes, SMALLEST_CARD_SIZE } from "./projection";
 import type { Configuration, Position, TimeOfDay } from "./types";
-import { ARC_DEGREES, getAngleFromBow, SIDELIGHT_OVERLAP_DEGREES } from "./visibility";
+import { ARC_DEGREES, getAngleFromBow, isSidelight, SIDELIGHT_OVERLAP_DEGREES } from "./visibility";
 
 /** Annex I 9(a)(ii): a light may fade within 5° of the limit of its arc. */
 const CUT_OFF_MARGIN_DEGREES = 5;
 /** The least space between two lights or shapes, in points. */
 const MINIMUM_GAP = 2;
+/** A sidelight just under a stack needs this many times the usual horizontal distance. */
+const SIDELIGHT_CLEARANCE = 1.6;
 
 function hasPair<Item>(items: Item[], predicate: (first: Item, second: Item) => boolean): boolean {
   return items.some((first, index) =>
@@ -35,9 +37,16 @@ function areLightsLegible(configuration: Configuration, bearingDegrees: number):
   const lights = projectLights(configuration, bearingDegrees, SMALLEST_CARD_SIZE);
   const hasConflict = hasPair(lights, (first, second) => {
     const minimumDistance = first.radius + second.radius + MINIMUM_GAP;
-    return isAlignmentExpected(first.light, second.light, bearingDegrees)
-      ? Math.hypot(first.x - second.x, first.y - second.y) < minimumDistance
-      : Math.abs(first.x - second.x) < minimumDistance;
+    const horizontalDistance = Math.abs(first.x - second.x);
+    const distance = Math.hypot(horizontalDistance, first.y - second.y);
+    if (isAlignmentExpected(first.light, second.light, bearingDegrees)) {
+      return distance < minimumDistance;
+    }
+    const isSidelightNearby =
+      bearingDegrees !== 0 &&
+      (isSidelight(first.light) || isSidelight(second.light)) &&
+      distance < 3 * minimumDistance;
+    return horizontalDistance < minimumDistance * (isSidelightNearby ? SIDELIGHT_CLEARANCE : 1);
   });
   return lights.length > 0 && !hasConflict;
 }

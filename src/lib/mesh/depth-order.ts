@@ -2,7 +2,12 @@ import type { Bounds, Part, Range, Vector } from "./types";
 
 /** Boxes that overlap by no more than this count as separate. */
 const CONTACT_TOLERANCE = 1.01;
-const LAYER_RANKS: Readonly<Record<Part["layer"], number>> = { deck: 0, solid: 1, shell: 2 };
+const LAYER_RANKS: Readonly<Record<Part["layer"], number>> = {
+  rigging: 0,
+  deck: 1,
+  solid: 2,
+  shell: 3,
+};
 
 export function getBounds(points: readonly Vector[]): Bounds {
   const getRange = (axis: 0 | 1 | 2): Range => {
@@ -23,6 +28,12 @@ function compareRanges(first: Range, second: Range): number {
     Number(second[0] >= first[1] - CONTACT_TOLERANCE)
   );
 }
+
+/** Rigging spans other parts on both sides, so its own bounds would make the order circular. */
+const UNBOUNDED: Bounds = getBounds([
+  [-1e6, -1e6, -1e6],
+  [1e6, 1e6, 1e6],
+]);
 
 /** How two parts lie along each axis, and which is drawn later if they intersect. */
 interface Relation {
@@ -69,7 +80,7 @@ function sortTopologically(relations: Relation[][], signX: number, signY: number
  */
 export function getDrawOrders(parts: readonly Part[]): number[][] {
   const entries = parts.map((part, index) => ({
-    bounds: getPartBounds(part),
+    bounds: part.layer === "rigging" ? UNBOUNDED : getPartBounds(part),
     isSolid: part.layer === "solid",
     rank: LAYER_RANKS[part.layer] * parts.length + index,
   }));

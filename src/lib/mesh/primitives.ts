@@ -40,9 +40,9 @@ export function createSolid(...faces: Face[]): Part {
   return { layer: "solid", faces };
 }
 
-/** Thin lines that are drawn behind every solid part, where a wrong order would not show. */
+/** Thin lines that are drawn behind every other part, where a wrong order would not show. */
 export function createRigging(...faces: Face[]): Part {
-  return { layer: "deck", faces };
+  return { layer: "rigging", faces };
 }
 
 /** Calls `create` with the sign of y for port and then for starboard. */

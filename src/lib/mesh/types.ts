@@ -21,8 +21,8 @@ export interface Face {
 
 /** Faces that are drawn in order. Back faces are culled, so a part has to be roughly convex. */
 export interface Part {
-  /** Whatever stands inside a hull is drawn after her deck and before her shell. */
-  layer: "deck" | "solid" | "shell";
+  /** Rigging is drawn first. What stands in a hull is drawn after her deck and before her shell. */
+  layer: "rigging" | "deck" | "solid" | "shell";
   faces: readonly Face[];
   /** Replaces the bounding box in depth sorting, for a part that reaches out of a hull. */
   sortPoint?: Vector;

@@ -33,7 +33,7 @@ export function drawArcsDiagram(
   const { canvas } = context;
   const { x, y, radius } = circle;
   const lineWidth = Math.max(1.5, radius * 0.036);
-  canvas.drawCircle(x, y, radius - 0.5, getFill(context, "#0A1226F0", opacity));
+  canvas.drawCircle(x, y, radius - 0.5, getFill(context, "#0A1226", opacity));
   canvas.drawCircle(x, y, radius - 0.5, getStroke(context, "#2C3D66", 1, opacity));
   for (const planArc of arcs) {
     const ring = { x, y, radius: radius * planArc.radiusFraction };

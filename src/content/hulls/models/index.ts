@@ -1,24 +1,18 @@
 import type { Hull, ModelId } from "@/content/hulls/types";
 import type { Model } from "@/lib/mesh/types";
-import { createHovercraft, createSeaplane, createWigCraft } from "./aircraft";
+import { createSeaplane, createWigCraft } from "./aircraft";
+import { createCompositeUnit } from "./composite-unit";
+import { createDiveBoat } from "./dive-boat";
+import { createDredger } from "./dredger";
 import { createFishingBoat, createTrawler } from "./fishing-vessels";
-import {
-  createCargoShip,
-  createCompositeUnit,
-  createDredger,
-  createTanker,
-} from "./merchant-ships";
+import { createHovercraft } from "./hovercraft";
+import { createCargoShip, createTanker } from "./merchant-ships";
+import { createMinehunter } from "./minehunter";
 import { createDinghy, createMotorSailer, createYacht } from "./sailing-boats";
-import {
-  createDiveBoat,
-  createMinehunter,
-  createPilotBoat,
-  createPilotShip,
-  createTug,
-  createWorkboat,
-} from "./service-vessels";
+import { createPilotBoat, createPilotShip, createWorkboat } from "./service-vessels";
 import { createMotorBoat, createOpenBoat, createRowingBoat } from "./small-boats";
 import { createBarge, createDracone, createLogRaft } from "./tows";
+import { createTug } from "./tug";
 
 const MODEL_FACTORIES: Readonly<Record<ModelId, (hull: Hull) => Model>> = {
   barge: createBarge,
