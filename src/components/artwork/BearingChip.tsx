@@ -47,6 +47,7 @@ export function BearingChip({ bearing }: { bearing: SharedValue<number> }): Reac
           color,
           fontFamily: "Inter_600SemiBold",
           fontSize: 13,
+          lineHeight: 18,
           fontVariant: ["tabular-nums"],
           marginLeft: 4,
           marginRight: -2,
