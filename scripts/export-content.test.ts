@@ -4,12 +4,13 @@ import { tmpdir } from "node:os";
 import path from "node:path";
 import { CARDS } from "@/content/cards";
 
-const runExport = (...commandArguments) =>
-  spawnSync(
+function runExport(...commandArguments) {
+  return spawnSync(
     process.execPath,
     ["--import", "tsx", "scripts/export-content.ts", ...commandArguments],
     { encoding: "utf8" }
   );
+}
 
 it.each([
   [[]],

@@ -14,29 +14,29 @@ interface ContentJson {
   configurationIdsByTermKey: Record<string, string[]>;
 }
 
-export const exportConfiguration = ({
-  id,
-  lights,
-  shapes,
-}: Configuration): ExportedConfiguration => ({
-  id,
-  lights: lights.map(({ color, arc, isFlashing, x, y, z }) => ({
-    color,
-    arc,
-    isFlashing,
-    x,
-    y,
-    z,
-  })),
-  shapes: shapes.map(({ kind, x, y, z }) => ({ kind, x, y, z })),
-});
+export function exportConfiguration({ id, lights, shapes }: Configuration): ExportedConfiguration {
+  return {
+    id,
+    lights: lights.map(({ color, arc, isFlashing, x, y, z }) => ({
+      color,
+      arc,
+      isFlashing,
+      x,
+      y,
+      z,
+    })),
+    shapes: shapes.map(({ kind, x, y, z }) => ({ kind, x, y, z })),
+  };
+}
 
-export const buildContentJson = (): ContentJson => ({
-  configurations: CONFIGURATIONS.map(exportConfiguration),
-  cards: CARDS,
-  configurationIdsByTermKey: Object.fromEntries(
-    [...OPTIONS_BY_TERM_KEY.keys()]
-      .filter(getOptionFilter)
-      .map((termKey) => [termKey, getOptionConfigurationIds(termKey)])
-  ),
-});
+export function buildContentJson(): ContentJson {
+  return {
+    configurations: CONFIGURATIONS.map(exportConfiguration),
+    cards: CARDS,
+    configurationIdsByTermKey: Object.fromEntries(
+      [...OPTIONS_BY_TERM_KEY.keys()]
+        .filter(getOptionFilter)
+        .map((termKey) => [termKey, getOptionConfigurationIds(termKey)])
+    ),
+  };
+}

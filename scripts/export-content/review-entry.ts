@@ -28,10 +28,17 @@ export interface ReviewEntry {
   review: Review;
 }
 
-const formatTemplate = (template: string): string => formatText(DEFAULT_TERM_SET, template);
-const formatTerm = (termKey: string): string => getTerm(DEFAULT_TERM_SET, termKey);
-const formatDegrees = (degrees: number): string =>
-  `${String((degrees + 360) % 360).padStart(3, "0")}°`;
+function formatTemplate(template: string): string {
+  return formatText(DEFAULT_TERM_SET, template);
+}
+
+function formatTerm(termKey: string): string {
+  return getTerm(DEFAULT_TERM_SET, termKey);
+}
+
+function formatDegrees(degrees: number): string {
+  return `${String((degrees + 360) % 360).padStart(3, "0")}°`;
+}
 
 function getCaption(card: Card): string {
   const { picture } = getCardDefinition(card.id);

@@ -6,13 +6,18 @@ const CARD = getCard("nuc-making-way-astern");
 const ENTRY = createReviewEntry(CARD, []);
 const MARKUP = '"><script>&';
 
-const renderEntry = (entry) => renderReviewSheet([{ ...entry, png: new Uint8Array([1, 2, 3]) }]);
-const createSignOff = (hash, reviewer = "Test Reviewer") => ({
-  reviewer,
-  qualification: "Test qualification",
-  date: "2027-03-01",
-  hashesByCardId: { [CARD.id]: hash },
-});
+function renderEntry(entry) {
+  return renderReviewSheet([{ ...entry, png: new Uint8Array([1, 2, 3]) }]);
+}
+
+function createSignOff(hash, reviewer = "Test Reviewer") {
+  return {
+    reviewer,
+    qualification: "Test qualification",
+    date: "2027-03-01",
+    hashesByCardId: { [CARD.id]: hash },
+  };
+}
 
 it.each([
   ["artwork", "data:image/png;base64,AQID"],

@@ -25,8 +25,9 @@ figcaption, .detail { font-size: 8pt; color: #4a5872; }
 @media print { body { padding: 0; } details { display: none; } }
 `;
 
-const escapeHtml = (text: string): string =>
-  text.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
+function escapeHtml(text: string): string {
+  return text.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
+}
 
 function formatReview(review: Review): string {
   if (review.status === "reviewed") {

@@ -2,13 +2,16 @@ import signOffRecord from "@/content/cards/sign-offs.json";
 import { getReview, parseSignOffs } from "./sign-offs";
 
 const HASH = "0123456789ab";
-const createSignOff = (overrides) => ({
-  reviewer: "Test Reviewer",
-  qualification: "Test qualification",
-  date: "2027-03-01",
-  hashesByCardId: { "nuc-signal": HASH },
-  ...overrides,
-});
+
+function createSignOff(overrides) {
+  return {
+    reviewer: "Test Reviewer",
+    qualification: "Test qualification",
+    date: "2027-03-01",
+    hashesByCardId: { "nuc-signal": HASH },
+    ...overrides,
+  };
+}
 
 describe("getReview", () => {
   it("counts a card as reviewed while its hash is the signed one", () => {

@@ -54,8 +54,13 @@ function createPurchase(overrides = {}) {
   };
 }
 
-const emitPurchase = (purchase) => mockListeners.get("purchase-updated")(purchase);
-const emitError = (code) => mockListeners.get("purchase-error")({ code, message: code });
+function emitPurchase(purchase) {
+  return mockListeners.get("purchase-updated")(purchase);
+}
+
+function emitError(code) {
+  return mockListeners.get("purchase-error")({ code, message: code });
+}
 
 /** Starts a purchase; the store calls emitOutcome after requestPurchase has resolved. */
 function purchaseWith(emitOutcome) {

@@ -10,7 +10,9 @@ async function openProgress(overrides) {
   await openTab("Progress");
 }
 
-const getPilotRow = () => within(screen.getByRole("button", { name: /Pilot vessels/ }));
+function getPilotRow() {
+  return within(screen.getByRole("button", { name: /Pilot vessels/ }));
+}
 
 it("offers a new user her first session", async () => {
   await renderApp();

@@ -20,8 +20,9 @@ async function startSession(data) {
   return standIns;
 }
 
-const getOptionLabels = () =>
-  screen.getAllByTestId("answer-option").map(({ props }) => props.accessibilityLabel);
+function getOptionLabels() {
+  return screen.getAllByTestId("answer-option").map(({ props }) => props.accessibilityLabel);
+}
 
 describe("answering", () => {
   it("check 2: a right answer on a new card gives box 1, due tomorrow", async () => {

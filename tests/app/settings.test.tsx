@@ -23,10 +23,11 @@ const STUDIED_DATA = {
   examResults: SAMPLE_DATA.examResults,
 };
 
-const getMasteredCounts = () =>
-  screen
+function getMasteredCounts() {
+  return screen
     .getAllByText(/^\d+ \/ \d+ mastered$/)
     .map(({ props }) => Number.parseInt(props.children, 10));
+}
 
 async function renderSettings(data = {}) {
   const standIns = await renderApp(data);

@@ -17,8 +17,9 @@ const DATA = {
 
 let standIns: StandIns;
 
-const getStoredAnswers = () =>
-  (standIns.storage.readRecords().sessions ?? []).flatMap(({ answers }) => answers);
+function getStoredAnswers() {
+  return (standIns.storage.readRecords().sessions ?? []).flatMap(({ answers }) => answers);
+}
 
 beforeEach(() => {
   standIns = createStandIns({ data: DATA, now: NOW });

@@ -14,10 +14,11 @@ async function startShortSession(data) {
   return standIns;
 }
 
-const startSailingSession = (cardCount, overrides) =>
-  startShortSession({
+function startSailingSession(cardCount, overrides) {
+  return startShortSession({
     cardProgress: createDueProgress(SAILING_CARDS.slice(0, cardCount), overrides),
   });
+}
 
 describe("the Rule panel", () => {
   it("check 5: opens on a category's second miss, and the summary lists its rule", async () => {

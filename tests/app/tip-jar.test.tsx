@@ -9,8 +9,13 @@ const DELAY_MS = 2000;
 
 let standIns: StandIns;
 
-const getTips = () => standIns.storage.readRecords().tips ?? [];
-const getTipButtons = (name = /^\w+ tip,/) => screen.getAllByRole("button", { name });
+function getTips() {
+  return standIns.storage.readRecords().tips ?? [];
+}
+
+function getTipButtons(name = /^\w+ tip,/) {
+  return screen.getAllByRole("button", { name });
+}
 
 async function launchSettings() {
   await launchApp(standIns);

@@ -37,10 +37,11 @@ const ALTERNATIVE_DISPLAYS: [pattern: RegExp, replacement: string][] = [
 
 const CONFIGURATION_IDS = CONFIGURATIONS.map(({ id }) => id);
 
-const listAlternativeDisplayIds = (configurationId: string): string[] =>
-  ALTERNATIVE_DISPLAYS.map(([pattern, replacement]) =>
+function listAlternativeDisplayIds(configurationId: string): string[] {
+  return ALTERNATIVE_DISPLAYS.map(([pattern, replacement]) =>
     configurationId.replace(pattern, replacement)
   ).filter((displayId) => displayId !== configurationId && CONFIGURATION_IDS.includes(displayId));
+}
 
 const scenesByDisplay = new Map<string, { scene: VesselScene; signature: string }[]>();
 

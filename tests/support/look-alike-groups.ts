@@ -3,8 +3,9 @@ const STARBOARD = 50;
 const ASTERN = 180;
 const PORT = 310;
 
-const from = (bearingDegrees: number, ...configurationIds: string[]) =>
-  configurationIds.map((configurationId) => ({ configurationId, bearingDegrees }));
+function from(bearingDegrees: number, ...configurationIds: string[]) {
+  return configurationIds.map((configurationId) => ({ configurationId, bearingDegrees }));
+}
 
 const SHORT_TOW_TUGS = [
   "towing-under-50m-short-tow",

@@ -6,7 +6,9 @@ import { DEFAULT_TERM_SET } from "@/lib/terms/term-sets";
 import { createProgressByCardId } from "./factories";
 import { pressButton, pressText } from "./render-app";
 
-export const getDefaultTerm = (termKey) => getTerm(DEFAULT_TERM_SET, termKey);
+export function getDefaultTerm(termKey) {
+  return getTerm(DEFAULT_TERM_SET, termKey);
+}
 
 export function getCurrentCard() {
   return getCard(screen.getByTestId(/^card:/).props.testID.replace("card:", ""));

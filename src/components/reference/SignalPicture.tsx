@@ -35,26 +35,30 @@ interface Glyph {
   element: ReactElement;
 }
 
-const createLightGlyph = ({ color, isFlashing }: ObservedLight): Glyph => ({
-  height: LIGHT_HEIGHT,
-  element: (
-    <>
-      <Circle fill={LIGHT_COLORS[color]} opacity={0.16} r={6.5} />
-      <Circle fill={LIGHT_COLORS[color]} r={4.2} />
-      {isFlashing && <Path d={RAY_PATH} stroke={LIGHT_COLORS[color]} strokeLinecap="round" />}
-    </>
-  ),
-});
+function createLightGlyph({ color, isFlashing }: ObservedLight): Glyph {
+  return {
+    height: LIGHT_HEIGHT,
+    element: (
+      <>
+        <Circle fill={LIGHT_COLORS[color]} opacity={0.16} r={6.5} />
+        <Circle fill={LIGHT_COLORS[color]} r={4.2} />
+        {isFlashing && <Path d={RAY_PATH} stroke={LIGHT_COLORS[color]} strokeLinecap="round" />}
+      </>
+    ),
+  };
+}
 
-const createShapeGlyph = (kind: ShapeKind): Glyph => ({
-  height: SHAPE_WIDTH * SHAPE_HEIGHT_RATIOS[kind] + SHAPE_GAP,
-  element: (
-    <>
-      {kind === "flag-a" && <Path d="M-8 -6H0V6H-8Z" fill="#FFFFFF" />}
-      <Path d={SHAPE_PATHS[kind]} fill={kind === "flag-a" ? "#1747B5" : "#0B0E14"} />
-    </>
-  ),
-});
+function createShapeGlyph(kind: ShapeKind): Glyph {
+  return {
+    height: SHAPE_WIDTH * SHAPE_HEIGHT_RATIOS[kind] + SHAPE_GAP,
+    element: (
+      <>
+        {kind === "flag-a" && <Path d="M-8 -6H0V6H-8Z" fill="#FFFFFF" />}
+        <Path d={SHAPE_PATHS[kind]} fill={kind === "flag-a" ? "#1747B5" : "#0B0E14"} />
+      </>
+    ),
+  };
+}
 
 interface SignalPictureProps {
   observation: Observation;

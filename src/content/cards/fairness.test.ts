@@ -12,15 +12,18 @@ import { CARD_TERMS } from "./terms";
 
 const RECOGNITION_CARDS = CARDS.filter((card) => OPTIONS_BY_TERM_KEY.has(card.answerTermKey));
 
-const getPictureKey = (scene) =>
-  scene.kind === "arc" ? JSON.stringify(scene) : getSceneSignature(scene);
+function getPictureKey(scene) {
+  return scene.kind === "arc" ? JSON.stringify(scene) : getSceneSignature(scene);
+}
 
 /** Scenes with one signature have the same interpretations, so one stands for them all. */
-const listDistinctScenes = (card) => [
-  ...new Map(listCardScenes(card).map((scene) => [getPictureKey(scene), scene])).values(),
-];
+function listDistinctScenes(card) {
+  return [...new Map(listCardScenes(card).map((scene) => [getPictureKey(scene), scene])).values()];
+}
 
-const listFailingIds = (cards, isFailing) => cards.filter(isFailing).map(({ id }) => id);
+function listFailingIds(cards, isFailing) {
+  return cards.filter(isFailing).map(({ id }) => id);
+}
 
 describe("options", () => {
   it("makes the answer true at every angle of its card", () => {

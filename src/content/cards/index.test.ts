@@ -7,7 +7,10 @@ import { INTRODUCTION_CARD_IDS } from "./teaching-order";
 import { TRAITS_BY_CONFIGURATION_ID } from "./vessel-traits";
 
 const CARD_IDS = CARDS.map(({ id }) => id);
-const listIds = (predicate) => CARDS.filter(predicate).map(({ id }) => id);
+
+function listIds(predicate) {
+  return CARDS.filter(predicate).map(({ id }) => id);
+}
 
 describe("the library", () => {
   it.each([

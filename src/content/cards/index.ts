@@ -6,4 +6,6 @@ import { sortForTeaching } from "./teaching-order";
 export const CARDS: readonly Card[] = sortForTeaching(CARD_DEFINITIONS.map(({ card }) => card));
 
 /** Throws when no card has the id. */
-export const getCard = (cardId: string): Card => getCardDefinition(cardId).card;
+export function getCard(cardId: string): Card {
+  return getCardDefinition(cardId).card;
+}

@@ -42,31 +42,39 @@ export interface VesselPicture {
 
 export type Picture = VesselPicture | ArcScene;
 
-export const showNight = (configurationId: ConfigurationId, view: ViewName): VesselPicture => ({
-  kind: "vessel",
-  configurationId,
-  timeOfDay: "night",
-  view,
-});
+export function showNight(configurationId: ConfigurationId, view: ViewName): VesselPicture {
+  return {
+    kind: "vessel",
+    configurationId,
+    timeOfDay: "night",
+    view,
+  };
+}
 
 /** Shows the all-round lights alone. The card's question must say that they are all-round. */
-export const showSignal = (configurationId: ConfigurationId, view: ViewName): VesselPicture => ({
-  ...showNight(configurationId, view),
-  isSignalOnly: true,
-});
+export function showSignal(configurationId: ConfigurationId, view: ViewName): VesselPicture {
+  return {
+    ...showNight(configurationId, view),
+    isSignalOnly: true,
+  };
+}
 
-export const showDay = (configurationId: ConfigurationId, view: ViewName): VesselPicture => ({
-  kind: "vessel",
-  configurationId,
-  timeOfDay: "day",
-  view,
-});
+export function showDay(configurationId: ConfigurationId, view: ViewName): VesselPicture {
+  return {
+    kind: "vessel",
+    configurationId,
+    timeOfDay: "day",
+    view,
+  };
+}
 
-export const showArc = (
+export function showArc(
   arc: LightArc,
   color: LightColor,
   hiddenProperty: ArcScene["hiddenProperty"]
-): ArcScene => ({ kind: "arc", arc, color, hiddenProperty });
+): ArcScene {
+  return { kind: "arc", arc, color, hiddenProperty };
+}
 
 export function getImageKey(picture: Picture): string {
   if (picture.kind === "arc") {

@@ -6,14 +6,23 @@ import { OPTIONS_BY_TERM_KEY } from "./options";
 import { CARD_TERMS } from "./terms";
 import { VESSEL_KIND_NAMES } from "./vessel-kinds";
 
-const getOptionKeys = (card) => [card.answerTermKey, ...card.distractorTermKeys];
-const getOptionTexts = (termSet, card) =>
-  getOptionKeys(card).map((termKey) => getTerm(termSet, termKey));
-const getShare = (predicate) => CARDS.filter(predicate).length / CARDS.length;
-const listLongTexts = (termSet, termKeys, maxLength) =>
-  [...new Set(termKeys)]
+function getOptionKeys(card) {
+  return [card.answerTermKey, ...card.distractorTermKeys];
+}
+
+function getOptionTexts(termSet, card) {
+  return getOptionKeys(card).map((termKey) => getTerm(termSet, termKey));
+}
+
+function getShare(predicate) {
+  return CARDS.filter(predicate).length / CARDS.length;
+}
+
+function listLongTexts(termSet, termKeys, maxLength) {
+  return [...new Set(termKeys)]
     .map((termKey) => getTerm(termSet, termKey))
     .filter((text) => text.length > maxLength);
+}
 
 describe.each(TERM_SETS)("$association $level", (termSet) => {
   it("resolves every term of every card", () => {

@@ -15,10 +15,10 @@ export const RULES: readonly Rule[] = [
   FISHING_ANNEX,
 ];
 
-export const getRule = (ruleId: string): Rule => {
+export function getRule(ruleId: string): Rule {
   const rule = RULES.find(({ id }) => id === ruleId);
   if (!rule) {
     throw new Error(`No rule has ruleId "${ruleId}".`);
   }
   return rule;
-};
+}

@@ -5,8 +5,8 @@ import { CATEGORIES } from "../categories";
 import { CONFIGURATIONS } from "../configurations";
 import { getRule, RULES } from ".";
 
-const getTemplate = ({ title, introduction, paragraphs }) =>
-  [
+function getTemplate({ title, introduction, paragraphs }) {
+  return [
     title,
     introduction,
     ...paragraphs.flatMap(({ heading, text, subparagraphs = [] }) => [
@@ -15,15 +15,17 @@ const getTemplate = ({ title, introduction, paragraphs }) =>
       ...subparagraphs.map((subparagraph) => subparagraph.text),
     ]),
   ].join(" ");
+}
 
 /** Lists each paragraph label, followed by its count of numbered subparagraphs if it has any. */
-const getOutline = ({ paragraphs }) =>
-  paragraphs
+function getOutline({ paragraphs }) {
+  return paragraphs
     .map(({ label, subparagraphs = [] }) => {
       const numberedCount = subparagraphs.filter((subparagraph) => subparagraph.label).length;
       return numberedCount > 0 ? `${label}:${numberedCount}` : label;
     })
     .join(" ");
+}
 
 describe("RULES", () => {
   it("has the paragraphs and subparagraphs of the official text", () => {

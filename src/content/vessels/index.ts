@@ -27,10 +27,10 @@ export const VESSELS: readonly Vessel[] = CATEGORIES.flatMap(({ id: categoryId }
 
 const VESSELS_BY_ID = new Map(VESSELS.map((vessel) => [vessel.configurationId, vessel]));
 
-export const getVessel = (configurationId: string): Vessel => {
+export function getVessel(configurationId: string): Vessel {
   const vessel = VESSELS_BY_ID.get(configurationId);
   if (!vessel) {
     throw new Error(`No vessel has configurationId "${configurationId}".`);
   }
   return vessel;
-};
+}

@@ -3,13 +3,15 @@ import { getComparisonScene } from "./compare";
 import { getCardThumbnailScene } from "./scenes";
 import { getOptionFilter } from "./vessel-filter";
 
-const createScene = (overrides) => ({
-  kind: "vessel",
-  configurationId: "restricted-under-50m-making-way",
-  timeOfDay: "night",
-  bearingDegrees: 52,
-  ...overrides,
-});
+function createScene(overrides) {
+  return {
+    kind: "vessel",
+    configurationId: "restricted-under-50m-making-way",
+    timeOfDay: "night",
+    bearingDegrees: 52,
+    ...overrides,
+  };
+}
 
 it("shows the chosen vessel from the same bearing at the same time of day", () => {
   expect(getComparisonScene(createScene({ timeOfDay: "day" }), "option.nuc-making-way")).toEqual(

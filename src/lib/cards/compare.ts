@@ -8,7 +8,9 @@ import {
   namesConfiguration,
 } from "./vessel-filter";
 
-const isMoving = (motion: Motion): boolean => motion === "making-way" || motion === "underway";
+function isMoving(motion: Motion): boolean {
+  return motion === "making-way" || motion === "underway";
+}
 
 /** Ranks a candidate by how little changes between the pictures, apart from what the option says. */
 function scoreCandidate(configurationId: string, filter: VesselFilter, scene: VesselScene): number {

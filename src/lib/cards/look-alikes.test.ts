@@ -2,8 +2,9 @@ import { CARDS, getCard } from "@/content/cards";
 import { getCouldAlsoBe } from "./look-alikes";
 import { getCardThumbnailScene } from "./scenes";
 
-const getNames = (cardId) =>
-  getCouldAlsoBe(getCard(cardId), getCardThumbnailScene(getCard(cardId)));
+function getNames(cardId) {
+  return getCouldAlsoBe(getCard(cardId), getCardThumbnailScene(getCard(cardId)));
+}
 
 it("names a different vessel with the same lights", () => {
   expect(getNames("nuc-making-way-astern")).toEqual(["Vessel aground"]);

@@ -12,8 +12,11 @@ import {
 
 const MAX_NAME_COUNT = 4;
 
-const showsSternlight = (scene: VesselScene): boolean =>
-  scene.timeOfDay === "night" && getSceneLights(scene).some((light) => light.arc === "stern");
+function showsSternlight(scene: VesselScene): boolean {
+  return (
+    scene.timeOfDay === "night" && getSceneLights(scene).some((light) => light.arc === "stern")
+  );
+}
 
 function getLookAlikeName(lookAlike: VesselScene, scene: VesselScene): string {
   const [kind, motion, size] = getVesselTraits(lookAlike.configurationId);

@@ -4,10 +4,10 @@ import { isLegibleBearing } from "@/lib/colregs/legibility";
 import { createSeededRandom } from "@/lib/study/random";
 import { getCardThumbnailScene, listCardScenes, pickCardScene } from "./scenes";
 
-const pickBearings = (cardId) => {
+function pickBearings(cardId) {
   const random = createSeededRandom(1);
   return Array.from({ length: 30 }, () => pickCardScene(getCard(cardId), random).bearingDegrees);
-};
+}
 
 describe("pickCardScene", () => {
   it("picks one of the scenes that the fairness tests check", () => {

@@ -19,8 +19,9 @@ function createScene(picture: VesselPicture, signedBearingDegrees: number): Vess
   return { kind: "vessel", configurationId, timeOfDay, bearingDegrees, isSignalOnly };
 }
 
-const isLegibleScene = ({ configurationId, timeOfDay, bearingDegrees }: VesselScene): boolean =>
-  isLegibleBearing(getConfiguration(configurationId), timeOfDay, bearingDegrees);
+function isLegibleScene({ configurationId, timeOfDay, bearingDegrees }: VesselScene): boolean {
+  return isLegibleBearing(getConfiguration(configurationId), timeOfDay, bearingDegrees);
+}
 
 function findFirstLegibleScene(picture: VesselPicture, bearings: readonly number[]): VesselScene {
   const bearing = bearings.find((candidate) => isLegibleScene(createScene(picture, candidate)));

@@ -13,8 +13,9 @@ export function getVesselTraits(configurationId: string): VesselTraits {
   return traits;
 }
 
-const isAnyOfKinds = (kind: VesselKind, kinds: readonly VesselKind[]): boolean =>
-  kinds.some((candidate) => candidate === kind || PARENT_KINDS[kind]?.includes(candidate));
+function isAnyOfKinds(kind: VesselKind, kinds: readonly VesselKind[]): boolean {
+  return kinds.some((candidate) => candidate === kind || PARENT_KINDS[kind]?.includes(candidate));
+}
 
 export function matchesFilter(configurationId: string, filter: VesselFilter): boolean {
   const [kind, motion, size] = getVesselTraits(configurationId);
@@ -27,12 +28,16 @@ export function matchesFilter(configurationId: string, filter: VesselFilter): bo
 }
 
 /** Whether the filter matches by the configuration's own kind, not only by a parent kind. */
-export const namesConfiguration = (configurationId: string, filter: VesselFilter): boolean =>
-  matchesFilter(configurationId, filter) &&
-  (!filter.kinds || filter.kinds.includes(getVesselTraits(configurationId)[0]));
+export function namesConfiguration(configurationId: string, filter: VesselFilter): boolean {
+  return (
+    matchesFilter(configurationId, filter) &&
+    (!filter.kinds || filter.kinds.includes(getVesselTraits(configurationId)[0]))
+  );
+}
 
-export const listMatchingConfigurationIds = (filter: VesselFilter): string[] =>
-  Object.keys(TRAITS).filter((configurationId) => matchesFilter(configurationId, filter));
+export function listMatchingConfigurationIds(filter: VesselFilter): string[] {
+  return Object.keys(TRAITS).filter((configurationId) => matchesFilter(configurationId, filter));
+}
 
 /** Returns null when the option describes no vessel. */
 export function getOptionFilter(termKey: string): VesselFilter | null {

@@ -1,16 +1,19 @@
 import { CONFIGURATIONS } from "@/content/configurations";
 import { describeScene } from "./describe";
 
-const describeVessel = (configurationId, bearingDegrees, overrides = {}) =>
-  describeScene({
+function describeVessel(configurationId, bearingDegrees, overrides = {}) {
+  return describeScene({
     kind: "vessel",
     configurationId,
     bearingDegrees,
     timeOfDay: "night",
     ...overrides,
   });
-const describeSternArc = (hiddenProperty) =>
-  describeScene({ kind: "arc", arc: "stern", color: "yellow", hiddenProperty });
+}
+
+function describeSternArc(hiddenProperty) {
+  return describeScene({ kind: "arc", arc: "stern", color: "yellow", hiddenProperty });
+}
 
 describe("describeScene", () => {
   it("puts green on the left of a vessel seen from ahead", () => {

@@ -24,12 +24,14 @@ const ARC_EXTENTS: Readonly<Record<LightArc, string>> = {
 /** Stacks that span less than this width read as one vertical line. */
 const MINIMUM_SPAN_METERS = 0.25;
 
-export const getLightAppearance = ({
+export function getLightAppearance({
   color,
   isFlashing,
-}: Pick<Light, "color" | "isFlashing">): string => (isFlashing ? `flashing ${color}` : color);
+}: Pick<Light, "color" | "isFlashing">): string {
+  return isFlashing ? `flashing ${color}` : color;
+}
 
-const getHorizontalPosition = (offsetMeters: number, allOffsetsMeters: number[]): string => {
+function getHorizontalPosition(offsetMeters: number, allOffsetsMeters: number[]): string {
   const leftMeters = Math.min(...allOffsetsMeters);
   const spanMeters = Math.max(...allOffsetsMeters) - leftMeters;
   if (spanMeters < MINIMUM_SPAN_METERS) {
@@ -40,13 +42,13 @@ const getHorizontalPosition = (offsetMeters: number, allOffsetsMeters: number[])
     return " on the left";
   }
   return fraction > 2 / 3 ? " on the right" : " in the middle";
-};
+}
 
-const describeStacks = <Item extends Position>(
+function describeStacks<Item extends Position>(
   stacks: readonly Stack<Item>[],
   getName: (item: Item) => string,
   bearingDegrees: number
-): string => {
+): string {
   const offsetsMeters = stacks.map(([top]) => getLateralOffset(top, bearingDegrees));
   return stacks
     .map(
@@ -55,18 +57,18 @@ const describeStacks = <Item extends Position>(
         getHorizontalPosition(getLateralOffset(stack[0], bearingDegrees), offsetsMeters)
     )
     .join("; ");
-};
+}
 
-const describeNightScene = (scene: VesselScene): string => {
+function describeNightScene(scene: VesselScene): string {
   const lights = getSceneLights(scene);
   const list = describeStacks(groupLightStacks(lights), getLightAppearance, scene.bearingDegrees);
   if (lights.length <= 1) {
     return lights.length === 0 ? "At night, no lights." : `At night, one ${list} light.`;
   }
   return `At night, ${lights.length} lights. From the top: ${list}.`;
-};
+}
 
-const describeDayScene = (scene: VesselScene): string => {
+function describeDayScene(scene: VesselScene): string {
   const { shapes } = getConfiguration(scene.configurationId);
   const list = describeStacks(
     groupShapeStacks(shapes),
@@ -77,18 +79,18 @@ const describeDayScene = (scene: VesselScene): string => {
     return `By day, a vessel with ${shapes.length === 0 ? "no shapes" : `one ${list}`}.`;
   }
   return `By day, a vessel with ${shapes.length} shapes. From the top: ${list}.`;
-};
+}
 
-const describeArcScene = ({ arc, color, hiddenProperty }: ArcScene): string => {
+function describeArcScene({ arc, color, hiddenProperty }: ArcScene): string {
   const light = hiddenProperty === "color" ? "A light" : `A ${color} light`;
   const angle = hiddenProperty === "angle" ? "" : `, over ${ARC_DEGREES[arc]} degrees`;
   return `A vessel from above. ${light} shows ${ARC_EXTENTS[arc]}${angle}.`;
-};
+}
 
 /** Returns the screen-reader text of a scene: what is visible, without what it means. */
-export const describeScene = (scene: Scene): string => {
+export function describeScene(scene: Scene): string {
   if (scene.kind === "arc") {
     return describeArcScene(scene);
   }
   return scene.timeOfDay === "day" ? describeDayScene(scene) : describeNightScene(scene);
-};
+}

@@ -6,21 +6,37 @@ import { getVisibleLights } from "./visibility";
 
 const BEARINGS_BY_SECTOR = { ahead: 0, starboard: 75, astern: 200, port: 275 };
 
-const parseLight = (name) => ({
-  color: name.replace("flashing-", ""),
-  isFlashing: name.startsWith("flashing-"),
-});
-const formatLight = ({ color, isFlashing }) => (isFlashing ? `flashing-${color}` : color);
-const sortByHeight = (items) => [...items].sort((first, second) => second.z - first.z);
+function parseLight(name) {
+  return {
+    color: name.replace("flashing-", ""),
+    isFlashing: name.startsWith("flashing-"),
+  };
+}
 
-const identifyLights = (entry) =>
-  identifyVessels({ timeOfDay: "night", lights: entry.split(" ").map(parseLight) });
-const identifyShapes = (entry) => identifyVessels({ timeOfDay: "day", shapes: entry.split(" ") });
-const getCompleteIds = (matches) =>
-  matches.filter((match) => match.missingCount === 0).map((match) => match.scene.configurationId);
+function formatLight({ color, isFlashing }) {
+  return isFlashing ? `flashing-${color}` : color;
+}
+
+function sortByHeight(items) {
+  return [...items].sort((first, second) => second.z - first.z);
+}
+
+function identifyLights(entry) {
+  return identifyVessels({ timeOfDay: "night", lights: entry.split(" ").map(parseLight) });
+}
+
+function identifyShapes(entry) {
+  return identifyVessels({ timeOfDay: "day", shapes: entry.split(" ") });
+}
+
+function getCompleteIds(matches) {
+  return matches
+    .filter((match) => match.missingCount === 0)
+    .map((match) => match.scene.configurationId);
+}
 
 /** Returns `names` without one occurrence of each of `removedNames`, or null if one is absent. */
-const subtractNames = (names, removedNames) => {
+function subtractNames(names, removedNames) {
   const remainingNames = [...names];
   for (const name of removedNames) {
     if (!remainingNames.includes(name)) {
@@ -29,7 +45,7 @@ const subtractNames = (names, removedNames) => {
     remainingNames.splice(remainingNames.indexOf(name), 1);
   }
   return remainingNames;
-};
+}
 
 describe("identifyVessels", () => {
   it.each(CONFIGURATIONS)("lists $id for her visible lights at every degree", (configuration) => {

@@ -50,8 +50,8 @@ interface NamedStack {
   isAnchorLight: boolean;
 }
 
-const buildStacks = (configuration: Configuration, timeOfDay: TimeOfDay): NamedStack[] =>
-  timeOfDay === "night"
+function buildStacks(configuration: Configuration, timeOfDay: TimeOfDay): NamedStack[] {
+  return timeOfDay === "night"
     ? groupLightStacks(configuration.lights).map((stack) => ({
         names: stack.map(getLightAppearance),
         arc: stack[0].arc,
@@ -66,25 +66,26 @@ const buildStacks = (configuration: Configuration, timeOfDay: TimeOfDay): NamedS
         bottomMeters: (stack.at(-1) ?? stack[0]).z,
         isAnchorLight: false,
       }));
+}
 
 const stackCache: Partial<Record<TimeOfDay, Map<Configuration, NamedStack[]>>> = {};
 
-const getStacksByConfiguration = (timeOfDay: TimeOfDay): Map<Configuration, NamedStack[]> => {
+function getStacksByConfiguration(timeOfDay: TimeOfDay): Map<Configuration, NamedStack[]> {
   stackCache[timeOfDay] ??= new Map(
     CONFIGURATIONS.map((configuration) => [configuration, buildStacks(configuration, timeOfDay)])
   );
   return stackCache[timeOfDay];
-};
+}
 
 /**
  * Returns true if each of `names` can be assigned its own item of `stacks` so that no item is
  * above an earlier one. Stacks that overlap in height may be interleaved in any way.
  */
-const matchesInOrder = (
+function matchesInOrder(
   names: readonly string[],
   stacks: readonly NamedStack[],
   anchorOffsetMeters: number
-): boolean => {
+): boolean {
   const nextItemIndexes = stacks.map(() => 0);
   const matchFrom = (nameIndex: number, ceilingMeters: number): boolean => {
     const name = names[nameIndex];
@@ -108,13 +109,10 @@ const matchesInOrder = (
     );
   };
   return matchFrom(0, Number.POSITIVE_INFINITY);
-};
+}
 
 /** Returns how many items of `stacks` are not in `names`, or null if `names` does not fit. */
-const getMissingCount = (
-  names: readonly string[],
-  stacks: readonly NamedStack[]
-): number | null => {
+function getMissingCount(names: readonly string[], stacks: readonly NamedStack[]): number | null {
   let missingCount = -names.length;
   let hasAnchorLight = false;
   for (const stack of stacks) {
@@ -127,15 +125,15 @@ const getMissingCount = (
       matchesInOrder(names, stacks, offsetMeters)
     );
   return isMatch ? missingCount : null;
-};
+}
 
 /** Returns the sectors in which the configuration comes closest to `names`. */
-const findBestMatch = (
+function findBestMatch(
   names: readonly string[],
   stacks: readonly NamedStack[],
   configurationId: string,
   timeOfDay: TimeOfDay
-): IdentifyMatch | null => {
+): IdentifyMatch | null {
   let best: IdentifyMatch | null = null;
   for (const [sector, bearingDegrees] of SECTOR_BEARINGS) {
     const visibleStacks = stacks.filter((stack) => isArcVisible(stack.arc, bearingDegrees));
@@ -148,13 +146,13 @@ const findBestMatch = (
     }
   }
   return best;
-};
+}
 
 /**
  * Returns one match for each vessel that could show `observation`: the most complete first, and
  * among equals the one that matches from the most sectors.
  */
-export const identifyVessels = (observation: Observation): IdentifyMatch[] => {
+export function identifyVessels(observation: Observation): IdentifyMatch[] {
   const { timeOfDay } = observation;
   const names =
     timeOfDay === "night" ? observation.lights.map(getLightAppearance) : observation.shapes;
@@ -172,4 +170,4 @@ export const identifyVessels = (observation: Observation): IdentifyMatch[] => {
     (first, second) =>
       first.missingCount - second.missingCount || second.sectors.length - first.sectors.length
   );
-};
+}

@@ -3,16 +3,23 @@ import { CONFIGURATIONS } from "@/content/configurations";
 import { DAY_GROUPS, NIGHT_GROUPS } from "../../../tests/support/look-alike-groups";
 import { findLookAlikeScenes, findLookAlikes, getSceneSignature } from "./signature";
 
-const createScene = (configurationId, bearingDegrees, overrides = {}) => ({
-  kind: "vessel",
-  configurationId,
-  bearingDegrees,
-  timeOfDay: "night",
-  ...overrides,
-});
-const getSignature = (...parameters) => getSceneSignature(createScene(...parameters));
-const getLookAlikeIds = (...parameters) =>
-  findLookAlikes(createScene(...parameters)).map(({ id }) => id);
+function createScene(configurationId, bearingDegrees, overrides = {}) {
+  return {
+    kind: "vessel",
+    configurationId,
+    bearingDegrees,
+    timeOfDay: "night",
+    ...overrides,
+  };
+}
+
+function getSignature(...parameters) {
+  return getSceneSignature(createScene(...parameters));
+}
+
+function getLookAlikeIds(...parameters) {
+  return findLookAlikes(createScene(...parameters)).map(({ id }) => id);
+}
 
 const GROUPS = [
   ...NIGHT_GROUPS.map((group) => ({ ...group, timeOfDay: "night" })),

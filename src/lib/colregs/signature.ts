@@ -21,20 +21,22 @@ interface Feature {
   position: Position;
 }
 
-export const getSceneLights = (scene: VesselScene): Light[] =>
-  getVisibleLights(getConfiguration(scene.configurationId), scene.bearingDegrees).filter(
+export function getSceneLights(scene: VesselScene): Light[] {
+  return getVisibleLights(getConfiguration(scene.configurationId), scene.bearingDegrees).filter(
     (light) => !isLightWithheld(light, scene)
   );
+}
 
-const getStackName = (stack: Stack<Light>): string =>
-  stack.map(({ color, isFlashing }) => (isFlashing ? `flashing-${color}` : color)).join("/");
+function getStackName(stack: Stack<Light>): string {
+  return stack.map(({ color, isFlashing }) => (isFlashing ? `flashing-${color}` : color)).join("/");
+}
 
 /**
  * A stack with a color keeps its order. White lights are only counted, whatever their arc and
  * height, with two exceptions: a masthead light is known by being above a colored signal, and
  * from the side the masthead lights of one mast are seen apart from those of the other.
  */
-const getLightFeatures = (lights: readonly Light[]): Feature[] => {
+function getLightFeatures(lights: readonly Light[]): Feature[] {
   const isSideView = lights.filter(isSidelight).length === 1;
   const hasColoredSignal = lights.some(
     (light) => light.arc === "all-round" && light.color !== "white"
@@ -47,16 +49,17 @@ const getLightFeatures = (lights: readonly Light[]): Feature[] => {
     }
     return stack.map((light) => ({ name: `${prefix}white`, position: light }));
   });
-};
+}
 
-const getShapeFeatures = (shapes: readonly Shape[]): Feature[] =>
-  groupShapeStacks(shapes).map((stack) => ({
+function getShapeFeatures(shapes: readonly Shape[]): Feature[] {
+  return groupShapeStacks(shapes).map((stack) => ({
     name: stack.map((shape) => shape.kind).join("/"),
     position: stack[0],
   }));
+}
 
 /** Returns the side of the picture on which a dredger may be passed, or null without one. */
-const getClearSide = (features: readonly Feature[], bearingDegrees: number): string | null => {
+function getClearSide(features: readonly Feature[], bearingDegrees: number): string | null {
   const obstruction = features.find((feature) => OBSTRUCTION_SIGNALS.has(feature.name));
   const clearSide = features.find((feature) => CLEAR_SIDE_SIGNALS.has(feature.name));
   if (!(obstruction && clearSide)) {
@@ -69,13 +72,13 @@ const getClearSide = (features: readonly Feature[], bearingDegrees: number): str
     return null;
   }
   return offsetMeters < 0 ? "clear-left" : "clear-right";
-};
+}
 
 /**
  * Returns what a lookout can tell from the scene without a scale. Two scenes with the same
  * signature cannot be told apart, although their spacing may differ.
  */
-export const getSceneSignature = (scene: VesselScene): string => {
+export function getSceneSignature(scene: VesselScene): string {
   const features =
     scene.timeOfDay === "day"
       ? getShapeFeatures(getConfiguration(scene.configurationId).shapes)
@@ -83,15 +86,15 @@ export const getSceneSignature = (scene: VesselScene): string => {
   const names = features.map((feature) => feature.name).sort();
   const clearSide = getClearSide(features, scene.bearingDegrees);
   return [scene.timeOfDay, ...names, ...(clearSide ? [clearSide] : [])].join(" ");
-};
+}
 
 /** Maps a configuration and a kind of scene to its scenes by signature. Filled on demand. */
 const sceneCache = new Map<string, Map<string, VesselScene>>();
 
-const getScenesBySignature = (
+function getScenesBySignature(
   configurationId: string,
   { timeOfDay, isSignalOnly = false }: VesselScene
-): Map<string, VesselScene> => {
+): Map<string, VesselScene> {
   const cacheKey = `${configurationId} ${timeOfDay} ${isSignalOnly}`;
   let scenes = sceneCache.get(cacheKey);
   if (!scenes) {
@@ -110,13 +113,14 @@ const getScenesBySignature = (
     sceneCache.set(cacheKey, scenes);
   }
   return scenes;
-};
+}
 
-export const isSameFromAnyBearing = (scene: VesselScene): boolean =>
-  getScenesBySignature(scene.configurationId, scene).size === 1;
+export function isSameFromAnyBearing(scene: VesselScene): boolean {
+  return getScenesBySignature(scene.configurationId, scene).size === 1;
+}
 
 /** Returns a test that rules out most configurations before any signature is computed. */
-const createCandidateFilter = (scene: VesselScene): ((candidate: Configuration) => boolean) => {
+function createCandidateFilter(scene: VesselScene): (candidate: Configuration) => boolean {
   if (scene.timeOfDay === "day") {
     const shapeCount = getConfiguration(scene.configurationId).shapes.length;
     return (candidate) => candidate.shapes.length === shapeCount;
@@ -130,16 +134,17 @@ const createCandidateFilter = (scene: VesselScene): ((candidate: Configuration) 
       .join();
   const signalKey = getSignalKey(getConfiguration(scene.configurationId));
   return (candidate) => getSignalKey(candidate) === signalKey;
-};
+}
 
 /** Returns one scene of each other configuration that has this scene's signature from some bearing. */
-export const findLookAlikeScenes = (scene: VesselScene): VesselScene[] => {
+export function findLookAlikeScenes(scene: VesselScene): VesselScene[] {
   const signature = getSceneSignature(scene);
   return CONFIGURATIONS.filter(createCandidateFilter(scene)).flatMap(({ id }) =>
     id === scene.configurationId ? [] : (getScenesBySignature(id, scene).get(signature) ?? [])
   );
-};
+}
 
 /** Returns every other configuration that a lookout could not tell from this scene. */
-export const findLookAlikes = (scene: VesselScene): Configuration[] =>
-  findLookAlikeScenes(scene).map(({ configurationId }) => getConfiguration(configurationId));
+export function findLookAlikes(scene: VesselScene): Configuration[] {
+  return findLookAlikeScenes(scene).map(({ configurationId }) => getConfiguration(configurationId));
+}

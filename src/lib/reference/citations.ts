@@ -3,30 +3,37 @@ import type { Paragraph, Rule } from "@/content/rules/types";
 
 const ANNEX_PREFIX = "Annex ";
 
-const isAnnex = (citation: string): boolean => citation.startsWith(ANNEX_PREFIX);
+function isAnnex(citation: string): boolean {
+  return citation.startsWith(ANNEX_PREFIX);
+}
 
 /** Returns true if `citation` is `parentCitation` or one of its subdivisions. */
-export const isWithinCitation = (citation: string, parentCitation: string): boolean =>
-  citation === parentCitation ||
-  citation.startsWith(`${parentCitation}(`) ||
-  citation.startsWith(`${parentCitation} `);
+export function isWithinCitation(citation: string, parentCitation: string): boolean {
+  return (
+    citation === parentCitation ||
+    citation.startsWith(`${parentCitation}(`) ||
+    citation.startsWith(`${parentCitation} `)
+  );
+}
 
-export const getParagraphCitation = (rule: Rule, paragraph: Paragraph): string =>
-  rule.citation + (isAnnex(rule.citation) ? " " : "") + paragraph.label;
+export function getParagraphCitation(rule: Rule, paragraph: Paragraph): string {
+  return rule.citation + (isAnnex(rule.citation) ? " " : "") + paragraph.label;
+}
 
-const findRule = (citation: string): Rule | undefined =>
-  RULES.find((rule) => isWithinCitation(citation, rule.citation));
+function findRule(citation: string): Rule | undefined {
+  return RULES.find((rule) => isWithinCitation(citation, rule.citation));
+}
 
-export const getRuleId = (citation: string): string => {
+export function getRuleId(citation: string): string {
   const rule = findRule(citation);
   if (!rule) {
     throw new Error(`No rule contains citation "${citation}".`);
   }
   return rule.id;
-};
+}
 
 /** Returns true if `citation` names a rule, paragraph or subparagraph of the rule text. */
-export const hasCitation = (citation: string): boolean => {
+export function hasCitation(citation: string): boolean {
   const rule = findRule(citation);
   return (
     rule?.paragraphs.some((paragraph) =>
@@ -35,21 +42,25 @@ export const hasCitation = (citation: string): boolean => {
       )
     ) ?? false
   );
-};
+}
 
 /** Returns the paragraph that `citation` points into, or undefined if it cites the whole rule. */
-export const findCitedParagraph = (rule: Rule, citation: string): Paragraph | undefined =>
-  rule.paragraphs.find((paragraph) => {
+export function findCitedParagraph(rule: Rule, citation: string): Paragraph | undefined {
+  return rule.paragraphs.find((paragraph) => {
     const paragraphCitation = getParagraphCitation(rule, paragraph);
     return (
       isWithinCitation(citation, paragraphCitation) ||
       (citation !== rule.citation && isWithinCitation(paragraphCitation, citation))
     );
   });
+}
 
 /** Formats "27(b)" as "Rule 27(b)"; an annex citation already has its name. */
-export const formatCitation = (citation: string): string =>
-  isAnnex(citation) ? citation : `Rule ${citation}`;
+export function formatCitation(citation: string): string {
+  return isAnnex(citation) ? citation : `Rule ${citation}`;
+}
 
 /** Returns the text of a rule's tile: "27" or "II". */
-export const getRuleNumber = (rule: Rule): string => rule.citation.replace(ANNEX_PREFIX, "");
+export function getRuleNumber(rule: Rule): string {
+  return rule.citation.replace(ANNEX_PREFIX, "");
+}

@@ -1,21 +1,23 @@
 const FIRST_LETTER_PATTERN = /^\{?[a-z]/;
 
 /** Formats a count of a noun whose plural adds "s": "1 light", "2 lights". */
-export const formatCount = (count: number, noun: string): string =>
-  `${count} ${noun}${count === 1 ? "" : "s"}`;
+export function formatCount(count: number, noun: string): string {
+  return `${count} ${noun}${count === 1 ? "" : "s"}`;
+}
 
 /** Capitalizes text, or a template that starts with a term placeholder. */
-export const capitalizeText = (text: string): string =>
-  text.replace(FIRST_LETTER_PATTERN, (letter) => letter.toUpperCase());
+export function capitalizeText(text: string): string {
+  return text.replace(FIRST_LETTER_PATTERN, (letter) => letter.toUpperCase());
+}
 
 /** The most characters that fit a screen's header in two lines on a small phone. */
 const MAX_TITLE_LENGTH = 36;
 
 /** Cuts a long vessel name at its first comma; a short one stays whole, with no `detail`. */
-export const splitVesselName = (name: string): { title: string; detail: string | null } => {
+export function splitVesselName(name: string): { title: string; detail: string | null } {
   const commaIndex = name.indexOf(", ");
   if (name.length <= MAX_TITLE_LENGTH || commaIndex < 0) {
     return { title: name, detail: null };
   }
   return { title: name.slice(0, commaIndex), detail: capitalizeText(name.slice(commaIndex + 2)) };
-};
+}

@@ -2,13 +2,13 @@ import { CONFIGURATIONS } from "@/content/configurations";
 import { getRule, RULES } from "@/content/rules";
 import { getParagraphScenes } from "./illustrations";
 
-const getScenes = (ruleId, label) => {
+function getScenes(ruleId, label) {
   const rule = getRule(ruleId);
   return getParagraphScenes(
     rule,
     rule.paragraphs.find((paragraph) => paragraph.label === label)
   );
-};
+}
 
 describe("getParagraphScenes", () => {
   it("includes the vessels that cite a subparagraph", () => {

@@ -6,14 +6,16 @@ import type { TimeOfDay, VesselScene } from "@/lib/colregs/types";
 import { getParagraphCitation, isWithinCitation } from "./citations";
 
 /** Returns the scene that stands for a vessel in a list. */
-export const getVesselScene = (
+export function getVesselScene(
   configurationId: string,
   timeOfDay: TimeOfDay = "night",
   bearingDegrees: number = BOW_BEARING_DEGREES
-): VesselScene => ({ kind: "vessel", configurationId, timeOfDay, bearingDegrees });
+): VesselScene {
+  return { kind: "vessel", configurationId, timeOfDay, bearingDegrees };
+}
 
 /** Returns the paragraph's own examples, then every vessel that cites it. */
-export const getParagraphScenes = (rule: Rule, paragraph: Paragraph): VesselScene[] => {
+export function getParagraphScenes(rule: Rule, paragraph: Paragraph): VesselScene[] {
   const paragraphCitation = getParagraphCitation(rule, paragraph);
   const citingIds = VESSELS.map((vessel) => vessel.configurationId).filter((configurationId) =>
     isWithinCitation(getConfiguration(configurationId).citation, paragraphCitation)
@@ -21,4 +23,4 @@ export const getParagraphScenes = (rule: Rule, paragraph: Paragraph): VesselScen
   return [...(paragraph.exampleIds ?? []), ...citingIds].map((configurationId) =>
     getVesselScene(configurationId, paragraph.timeOfDay, paragraph.bearingDegrees)
   );
-};
+}

@@ -1,8 +1,13 @@
 import { getConfiguration } from "@/content/configurations";
 import { getLightLegend, getShapeLegend } from "./legend";
 
-const getLightNames = (id) => getLightLegend(getConfiguration(id)).map((entry) => entry.name);
-const getShapeNames = (id) => getShapeLegend(getConfiguration(id)).map((entry) => entry.name);
+function getLightNames(id) {
+  return getLightLegend(getConfiguration(id)).map((entry) => entry.name);
+}
+
+function getShapeNames(id) {
+  return getShapeLegend(getConfiguration(id)).map((entry) => entry.name);
+}
 
 describe("getLightLegend", () => {
   it("lists a tug's lights from the masthead to the stern", () => {

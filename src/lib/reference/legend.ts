@@ -17,7 +17,7 @@ export interface LegendEntry<Item> {
 
 const ARC_ORDER: readonly LightArc[] = ["all-round", "masthead", "port", "starboard", "stern"];
 
-const getLightName = (stack: Stack<Light>, configuration: Configuration): string => {
+function getLightName(stack: Stack<Light>, configuration: Configuration): string {
   switch (stack[0].arc) {
     case "masthead":
       return "masthead light";
@@ -34,19 +34,20 @@ const getLightName = (stack: Stack<Light>, configuration: Configuration): string
         ? "anchor light"
         : `${getLightAppearance(stack[0])} light`;
   }
-};
+}
 
 /** Merges the entries that share a name into one with a count, such as "2 masthead lights". */
-const mergeEntries = <Item>(entries: readonly LegendEntry<Item>[]): LegendEntry<Item>[] =>
-  entries
+function mergeEntries<Item>(entries: readonly LegendEntry<Item>[]): LegendEntry<Item>[] {
+  return entries
     .filter((entry) => entries.find(({ name }) => name === entry.name) === entry)
     .map(({ name, stack }) => {
       const count = entries.filter((entry) => entry.name === name).length;
       return { name: count > 1 ? formatCount(count, name) : capitalizeText(name), stack };
     });
+}
 
-export const getLightLegend = (configuration: Configuration): LegendEntry<Light>[] =>
-  mergeEntries(
+export function getLightLegend(configuration: Configuration): LegendEntry<Light>[] {
+  return mergeEntries(
     groupLightStacks(configuration.lights)
       // Only all-round lights form a signal; the others are named one by one.
       .flatMap((stack): Stack<Light>[] =>
@@ -55,11 +56,13 @@ export const getLightLegend = (configuration: Configuration): LegendEntry<Light>
       .sort((first, second) => ARC_ORDER.indexOf(first[0].arc) - ARC_ORDER.indexOf(second[0].arc))
       .map((stack) => ({ name: getLightName(stack, configuration), stack }))
   );
+}
 
-export const getShapeLegend = (configuration: Configuration): LegendEntry<Shape>[] =>
-  mergeEntries(
+export function getShapeLegend(configuration: Configuration): LegendEntry<Shape>[] {
+  return mergeEntries(
     groupShapeStacks(configuration.shapes).map((stack) => ({
       name: stack.map((shape) => SHAPE_NAMES[shape.kind]).join(" over "),
       stack,
     }))
   );
+}

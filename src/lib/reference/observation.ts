@@ -12,15 +12,19 @@ export interface ObservationKey {
   observation: Observation;
 }
 
-const createLightKey = (color: LightColor, isFlashing = false): ObservationKey => ({
-  label: capitalizeText(getLightAppearance({ color, isFlashing })),
-  observation: { timeOfDay: "night", lights: [{ color, isFlashing }] },
-});
+function createLightKey(color: LightColor, isFlashing = false): ObservationKey {
+  return {
+    label: capitalizeText(getLightAppearance({ color, isFlashing })),
+    observation: { timeOfDay: "night", lights: [{ color, isFlashing }] },
+  };
+}
 
-const createShapeKey = (kind: ShapeKind, label: string): ObservationKey => ({
-  label,
-  observation: { timeOfDay: "day", shapes: [kind] },
-});
+function createShapeKey(kind: ShapeKind, label: string): ObservationKey {
+  return {
+    label,
+    observation: { timeOfDay: "day", shapes: [kind] },
+  };
+}
 
 export const OBSERVATION_KEYS: Readonly<Record<TimeOfDay, readonly ObservationKey[]>> = {
   night: [
@@ -42,11 +46,11 @@ export const OBSERVATION_KEYS: Readonly<Record<TimeOfDay, readonly ObservationKe
 };
 
 /** Joins the lights or shapes of `keys`, in the order in which they were pressed. */
-export const buildObservation = (
+export function buildObservation(
   timeOfDay: TimeOfDay,
   keys: readonly ObservationKey[]
-): Observation =>
-  timeOfDay === "night"
+): Observation {
+  return timeOfDay === "night"
     ? {
         timeOfDay,
         lights: keys.flatMap(({ observation }) =>
@@ -59,12 +63,14 @@ export const buildObservation = (
           "shapes" in observation ? observation.shapes : []
         ),
       };
+}
 
 /** Formats an observation as "Red, white, red"; an empty one gives "". */
-export const formatObservation = (observation: Observation): string =>
-  capitalizeText(
+export function formatObservation(observation: Observation): string {
+  return capitalizeText(
     (observation.timeOfDay === "night"
       ? observation.lights.map(getLightAppearance)
       : observation.shapes.map((kind) => SHAPE_NAMES[kind])
     ).join(", ")
   );
+}

@@ -3,10 +3,13 @@ import { formatText } from "@/lib/terms/format-text";
 import { TERM_SETS } from "@/lib/terms/term-sets";
 import { searchVessels } from "./search";
 
-const searchIds = (query) => searchVessels(query).map((vessel) => vessel.configurationId);
-const searchCategoryIds = (query) => [
-  ...new Set(searchVessels(query).map((vessel) => vessel.categoryId)),
-];
+function searchIds(query) {
+  return searchVessels(query).map((vessel) => vessel.configurationId);
+}
+
+function searchCategoryIds(query) {
+  return [...new Set(searchVessels(query).map((vessel) => vessel.categoryId))];
+}
 
 describe("searchVessels", () => {
   it.each(["", "   ", " - "])("returns every vessel for the blank query %j", (query) => {

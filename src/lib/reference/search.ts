@@ -15,14 +15,16 @@ const MINIMUM_PART_LENGTH = 3;
 /** Every vessel can be called one of these, so a query may contain them. */
 const COMMON_KEYWORDS = ["vessels", "lights"];
 
-const splitWords = (text: string): string[] =>
-  text.toLowerCase().replace("œ", "oe").split(SEPARATOR_PATTERN).filter(Boolean);
+function splitWords(text: string): string[] {
+  return text.toLowerCase().replace("œ", "oe").split(SEPARATOR_PATTERN).filter(Boolean);
+}
 
 /** Returns the text from each word onward, without separators: "at anchor" gives "atanchor", "anchor". */
-const getWordSuffixes = (text: string): string[] =>
-  splitWords(text).map((_word, wordIndex, words) => words.slice(wordIndex).join(""));
+function getWordSuffixes(text: string): string[] {
+  return splitWords(text).map((_word, wordIndex, words) => words.slice(wordIndex).join(""));
+}
 
-const buildSearchTerms = ({ configurationId, name }: Vessel): string[] => {
+function buildSearchTerms({ configurationId, name }: Vessel): string[] {
   const templates = [
     name,
     formatCitation(getConfiguration(configurationId).citation),
@@ -35,23 +37,24 @@ const buildSearchTerms = ({ configurationId, name }: Vessel): string[] => {
   const termSets = [...new Map(TERM_SETS.map((set) => [set.association, set])).values()];
   const texts = templates.flatMap((template) => termSets.map((set) => formatText(set, template)));
   return [...new Set([...new Set(texts)].flatMap(getWordSuffixes))];
-};
+}
 
 let searchTermsByVessel: Map<Vessel, string[]> | undefined;
 
-const getCommonLength = (query: string, startIndex: number, term: string): number => {
+function getCommonLength(query: string, startIndex: number, term: string): number {
   let length = 0;
   while (length < term.length && term[length] === query[startIndex + length]) {
     length += 1;
   }
   return length;
-};
+}
 
-const isInsideNumber = (text: string, index: number): boolean =>
-  DIGIT_PATTERN.test(text.charAt(index - 1)) && DIGIT_PATTERN.test(text.charAt(index));
+function isInsideNumber(text: string, index: number): boolean {
+  return DIGIT_PATTERN.test(text.charAt(index - 1)) && DIGIT_PATTERN.test(text.charAt(index));
+}
 
 /** Returns true if `query` can be cut into parts that each begin one of `terms`. */
-const matchesTerms = (query: string, terms: readonly string[]): boolean => {
+function matchesTerms(query: string, terms: readonly string[]): boolean {
   // Iterating a Set visits the indexes that are added on the way.
   const partStartIndexes = new Set([0]);
   for (const startIndex of partStartIndexes) {
@@ -69,13 +72,13 @@ const matchesTerms = (query: string, terms: readonly string[]): boolean => {
     }
   }
   return false;
-};
+}
 
 /**
  * Returns the vessels that match every word of `query`, in any order and in any association's
  * spelling. Case, spacing and punctuation are ignored, and a blank query matches every vessel.
  */
-export const searchVessels = (query: string): readonly Vessel[] => {
+export function searchVessels(query: string): readonly Vessel[] {
   const compactQuery = splitWords(query).join("").replace(METERS_PATTERN, "$1m");
   if (compactQuery === "") {
     return VESSELS;
@@ -84,4 +87,4 @@ export const searchVessels = (query: string): readonly Vessel[] => {
   return [...searchTermsByVessel]
     .filter(([, terms]) => matchesTerms(compactQuery, terms))
     .map(([vessel]) => vessel);
-};
+}

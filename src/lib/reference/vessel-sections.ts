@@ -25,10 +25,12 @@ export interface VesselListSection {
 const SECTOR_COUNT = 4;
 const ANY_BEARING_TEXT = "From any bearing";
 
-const hasItems = (section: VesselListSection): boolean => section.data.length > 0;
+function hasItems(section: VesselListSection): boolean {
+  return section.data.length > 0;
+}
 
-export const getCategorySections = (vessels: readonly Vessel[]): VesselListSection[] =>
-  CATEGORIES.map(({ id, name }) => ({
+export function getCategorySections(vessels: readonly Vessel[]): VesselListSection[] {
+  return CATEGORIES.map(({ id, name }) => ({
     key: id,
     title: name,
     data: vessels
@@ -38,31 +40,32 @@ export const getCategorySections = (vessels: readonly Vessel[]): VesselListSecti
         subtitle: formatCitation(getConfiguration(configurationId).citation),
       })),
   })).filter(hasItems);
+}
 
 /** Formats sectors as "From astern", "From starboard or port" or "From any bearing". */
-const formatSectors = (sectors: readonly BearingSector[]): string => {
+function formatSectors(sectors: readonly BearingSector[]): string {
   if (sectors.length === SECTOR_COUNT) {
     return ANY_BEARING_TEXT;
   }
   return `From ${[sectors.slice(0, -1).join(", "), sectors.at(-1)].filter(Boolean).join(" or ")}`;
-};
+}
 
-const createMatchItem = ({ scene, sectors, missingCount }: IdentifyMatch): VesselListItem => {
+function createMatchItem({ scene, sectors, missingCount }: IdentifyMatch): VesselListItem {
   const noun = scene.timeOfDay === "night" ? "more light" : "more shape";
   const suffix = missingCount > 0 ? ` · ${formatCount(missingCount, noun)}` : "";
   return { scene, subtitle: formatSectors(sectors) + suffix };
-};
+}
 
-export const getMatchSections = (matches: readonly IdentifyMatch[]): VesselListSection[] => {
+export function getMatchSections(matches: readonly IdentifyMatch[]): VesselListSection[] {
   const completeItems = matches.filter((match) => match.missingCount === 0).map(createMatchItem);
   const partialItems = matches.filter((match) => match.missingCount > 0).map(createMatchItem);
   return [
     { key: "complete", title: `Shows exactly this · ${completeItems.length}`, data: completeItems },
     { key: "partial", title: `Shows this and more · ${partialItems.length}`, data: partialItems },
   ].filter(hasItems);
-};
+}
 
-export const getLookAlikeSections = (scene: VesselScene): VesselListSection[] => {
+export function getLookAlikeSections(scene: VesselScene): VesselListSection[] {
   const data = findLookAlikeScenes(scene).map((lookAlike) => ({
     scene: lookAlike,
     subtitle: isSameFromAnyBearing(lookAlike)
@@ -70,4 +73,4 @@ export const getLookAlikeSections = (scene: VesselScene): VesselListSection[] =>
       : `From ${getBearingName(lookAlike.bearingDegrees).toLowerCase()}`,
   }));
   return [{ key: "look-alikes", title: "Could also be", data }].filter(hasItems);
-};
+}

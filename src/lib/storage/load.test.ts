@@ -11,10 +11,13 @@ const { settings, streak, cardProgress, sessions, tips, examResults } = SAMPLE_D
 const [progressRow] = Object.values(cardProgress);
 const EMPTY_DATA = createEmptyData(SAMPLE_TIME);
 
-const changeRow = (changes) => ({ [progressRow.cardId]: { ...progressRow, ...changes } });
-const changeAnswer = (changes) => [
-  { ...sessions[0], answers: [{ ...sessions[0].answers[0], ...changes }] },
-];
+function changeRow(changes) {
+  return { [progressRow.cardId]: { ...progressRow, ...changes } };
+}
+
+function changeAnswer(changes) {
+  return [{ ...sessions[0], answers: [{ ...sessions[0].answers[0], ...changes }] }];
+}
 
 function loadWithRawValue(name, rawValue) {
   const storage = createMemoryStorage(SAMPLE_DATA);

@@ -2,7 +2,9 @@ import { createMemoryStorage, type MemoryStorage } from "../../../dev/memoryStor
 import { STORAGE_KEYS } from "./keys";
 import { createWriteQueue, type WriteQueue } from "./write-queue";
 
-const createStreak = (current) => ({ current, best: current, lastStudyDate: null });
+function createStreak(current) {
+  return { current, best: current, lastStudyDate: null };
+}
 
 let storage: MemoryStorage;
 let queue: WriteQueue;

@@ -22,7 +22,9 @@ interface StorageCall {
 const ANSWER_COUNT = 4;
 const PROPERTY_OPTIONS = { seed: 20_270_111, numRuns: 5 };
 
-const sumAttempts = (rows = {}) => Object.values(rows).reduce((sum, row) => sum + row.attempts, 0);
+function sumAttempts(rows = {}) {
+  return Object.values(rows).reduce((sum, row) => sum + row.attempts, 0);
+}
 
 /** Returns services whose storage rejects every call for which isFaulty(callIndex) is true. */
 function injectFaults(standIns, isFaulty) {
@@ -63,8 +65,14 @@ function answerCard(store, { random }) {
   store.set(advanceSessionAtom);
 }
 
-const resetProgress = (store) => store.set(resetProgressAtom);
-const restoreBackup = (store) => store.set(restoreBackupAtom);
+function resetProgress(store) {
+  return store.set(resetProgressAtom);
+}
+
+function restoreBackup(store) {
+  return store.set(restoreBackupAtom);
+}
+
 const STUDY_STEPS = [completeOnboarding, ...new Array(ANSWER_COUNT).fill(answerCard)];
 
 const FAULTS = {
@@ -86,8 +94,13 @@ async function runWithEachFault(createInitialState, steps, createFault) {
   }
 }
 
-const createFreshInstall = (randomSeed) => () => createStandIns({ now: SAMPLE_TIME, randomSeed });
-const createUsedInstall = () => createStandIns({ now: SAMPLE_TIME, data: SAMPLE_DATA });
+function createFreshInstall(randomSeed) {
+  return () => createStandIns({ now: SAMPLE_TIME, randomSeed });
+}
+
+function createUsedInstall() {
+  return createStandIns({ now: SAMPLE_TIME, data: SAMPLE_DATA });
+}
 
 it.each([
   ["onboarding and answers", STUDY_STEPS],

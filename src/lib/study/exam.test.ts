@@ -3,8 +3,13 @@ import { createCards } from "../../../tests/support/factories";
 import { getElapsedSeconds, selectExamCards } from "./exam";
 import { createSeededRandom } from "./random";
 
-const selectCards = (scope, seed = 1) => selectExamCards(CARDS, scope, createSeededRandom(seed));
-const countDistinct = (cards, property) => new Set(cards.map((card) => card[property])).size;
+function selectCards(scope, seed = 1) {
+  return selectExamCards(CARDS, scope, createSeededRandom(seed));
+}
+
+function countDistinct(cards, property) {
+  return new Set(cards.map((card) => card[property])).size;
+}
 
 describe("selectExamCards", () => {
   it.each(["entry", "all"])("returns 20 distinct cards for the scope %s", (scope) => {

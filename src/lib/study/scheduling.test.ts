@@ -2,8 +2,9 @@ import { array, assert, boolean, property } from "fast-check";
 import { createProgress, TODAY } from "../../../tests/support/factories";
 import { createCardProgress, getCardState, scheduleCard } from "./scheduling";
 
-const answerInOrder = (progress, results) =>
-  results.reduce((current, isCorrect) => scheduleCard(current, isCorrect, TODAY), progress);
+function answerInOrder(progress, results) {
+  return results.reduce((current, isCorrect) => scheduleCard(current, isCorrect, TODAY), progress);
+}
 
 describe("scheduleCard", () => {
   it.each([

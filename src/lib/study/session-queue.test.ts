@@ -9,14 +9,22 @@ import { buildSessionQueue, buildStudyAheadQueue, countDueCards } from "./sessio
 
 const NOT_DUE = { dueAt: "2027-04-01" };
 
-const createInput = (cards, progressByCardId = {}, cardsPerSession = 20) => ({
-  cards,
-  progressByCardId,
-  today: TODAY,
-  cardsPerSession,
-});
-const getIds = (queue) => queue.map(({ card }) => card.id);
-const buildIds = (...parameters) => getIds(buildSessionQueue(createInput(...parameters)));
+function createInput(cards, progressByCardId = {}, cardsPerSession = 20) {
+  return {
+    cards,
+    progressByCardId,
+    today: TODAY,
+    cardsPerSession,
+  };
+}
+
+function getIds(queue) {
+  return queue.map(({ card }) => card.id);
+}
+
+function buildIds(...parameters) {
+  return getIds(buildSessionQueue(createInput(...parameters)));
+}
 
 describe("due reviews", () => {
   it("orders by layer, then box, then oldest due date", () => {

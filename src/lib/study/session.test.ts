@@ -22,8 +22,13 @@ function runSession(entries, maxSize, results, progressByCardId = {}) {
   return outcome;
 }
 
-const getPendingIds = ({ session }) => session.pendingEntries.map(({ card }) => card.id).join(" ");
-const getRecord = ({ session }) => toSessionRecord(session, "id");
+function getPendingIds({ session }) {
+  return session.pendingEntries.map(({ card }) => card.id).join(" ");
+}
+
+function getRecord({ session }) {
+  return toSessionRecord(session, "id");
+}
 
 describe("retries", () => {
   it("does not repeat a card that was answered right", () => {

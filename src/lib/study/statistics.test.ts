@@ -7,10 +7,11 @@ import {
   scoreAnswers,
 } from "./statistics";
 
-const createProgressRows = (rows) =>
-  Object.fromEntries(
+function createProgressRows(rows) {
+  return Object.fromEntries(
     rows.map((row, index) => [`card-${index}`, createProgress(`card-${index}`, row)])
   );
+}
 
 describe("getAccuracyPercent", () => {
   it("reports nothing under three attempts", () => {

@@ -2,7 +2,9 @@ import { TODAY } from "../../../tests/support/factories";
 import { toLocalDate } from "./local-date";
 import { getActiveStreakLength, updateStreak } from "./streak";
 
-const createStreak = (lastStudyDate) => ({ current: 3, best: 3, lastStudyDate });
+function createStreak(lastStudyDate) {
+  return { current: 3, best: 3, lastStudyDate };
+}
 
 afterEach(() => setTimeZone("UTC"));
 

@@ -6,7 +6,9 @@ const OPTIONS = { ...LIGHT_OPTIONS, ...VESSEL_OPTIONS };
 
 export type OptionId = keyof typeof OPTIONS;
 
-export const getOptionTermKey = (optionId: string): string => `option.${optionId}`;
+export function getOptionTermKey(optionId: string): string {
+  return `option.${optionId}`;
+}
 
 /** The options that cards share. A recall card's options belong to that card and are not here. */
 export const OPTIONS_BY_TERM_KEY: ReadonlyMap<string, Option> = new Map(

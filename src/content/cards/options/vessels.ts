@@ -19,24 +19,29 @@ const CBD = "Constrained by her {draught}";
 const FISHING = "Fishing (not trawling)";
 const DREDGER = "Dredger with an obstruction";
 
-const defineOption = (text: string, filter: VesselFilter): Option => ({
-  text,
-  claim: { type: "vessel", ...filter },
-});
+function defineOption(text: string, filter: VesselFilter): Option {
+  return {
+    text,
+    claim: { type: "vessel", ...filter },
+  };
+}
 
-const defineKind = (text: string, kinds: Kinds, motions?: readonly Motion[]): Option =>
-  defineOption(text, { kinds: [kinds].flat(), motions });
+function defineKind(text: string, kinds: Kinds, motions?: readonly Motion[]): Option {
+  return defineOption(text, { kinds: [kinds].flat(), motions });
+}
 
-const defineSmall = (text: string, kinds: Kinds, motions?: readonly Motion[]): Option =>
-  defineOption(`${text}, under {50 m}`, { kinds: [kinds].flat(), motions, size: "small" });
+function defineSmall(text: string, kinds: Kinds, motions?: readonly Motion[]): Option {
+  return defineOption(`${text}, under {50 m}`, { kinds: [kinds].flat(), motions, size: "small" });
+}
 
 /** A shorter vessel may show the larger one's lights, so the text says "probably". */
-const defineLarge = (text: string, kinds: Kinds, motions?: readonly Motion[]): Option =>
-  defineOption(`${text}, probably {50 m} or more`, {
+function defineLarge(text: string, kinds: Kinds, motions?: readonly Motion[]): Option {
+  return defineOption(`${text}, probably {50 m} or more`, {
     kinds: [kinds].flat(),
     motions,
     size: "large",
   });
+}
 
 /** Options that describe a vessel, grouped by level of detail. */
 export const VESSEL_OPTIONS = {
