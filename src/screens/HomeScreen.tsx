@@ -9,7 +9,7 @@ import { useFocusedAtomValue } from "@/hooks/useFocusedAtomValue";
 import { useStartSession } from "@/hooks/useStartSession";
 import { useSettings } from "@/lib/store/settings";
 import { homeFiguresAtom } from "@/lib/store/study";
-import { getCertificationName } from "@/lib/terms/term-sets";
+import { getCertificationName } from "@/lib/terms/certification-name";
 
 export function HomeScreen(): ReactElement {
   const { association, level } = useSettings();

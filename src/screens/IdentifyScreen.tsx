@@ -7,9 +7,9 @@ import { Screen } from "@/components/ui/screen";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useObservation } from "@/hooks/useObservation";
 import { identifyVessels } from "@/lib/colregs/identify";
-import { formatCount } from "@/lib/reference/format";
 import { formatObservation } from "@/lib/reference/observation";
 import { getMatchSections } from "@/lib/reference/vessel-sections";
+import { formatCount } from "@/lib/terms/format-count";
 
 export function IdentifyScreen(): ReactElement {
   const entry = useObservation();

@@ -8,8 +8,8 @@ import { Screen } from "@/components/ui/screen";
 import { Surface } from "@/components/ui/surface";
 import { Text } from "@/components/ui/text";
 import { getRule } from "@/content/rules";
+import { formatCitation } from "@/content/rules/citations";
 import { useTerms } from "@/hooks/useTerms";
-import { formatCitation } from "@/lib/reference/citations";
 import { getParagraphScenes } from "@/lib/reference/illustrations";
 import type { ScreenProps } from "@/navigation/routes";
 

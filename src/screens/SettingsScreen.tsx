@@ -16,7 +16,7 @@ import { Section } from "@/components/ui/section";
 import { ListSurface } from "@/components/ui/surface";
 import { sendFeedbackAtom } from "@/lib/store/feedback";
 import { useSettings } from "@/lib/store/settings";
-import { getCertificationName } from "@/lib/terms/term-sets";
+import { getCertificationName } from "@/lib/terms/certification-name";
 
 export function SettingsScreen(): ReactElement {
   const navigation = useNavigation();

@@ -14,8 +14,8 @@ import { getVessel } from "@/content/vessels";
 import { useSectorBearing } from "@/hooks/useSectorBearing";
 import { useTerms } from "@/hooks/useTerms";
 import { BOW_BEARING_DEGREES } from "@/lib/colregs/identify";
-import { splitVesselName } from "@/lib/reference/format";
 import { getVesselScene } from "@/lib/reference/illustrations";
+import { splitVesselName } from "@/lib/reference/vessel-title";
 import type { ScreenProps } from "@/navigation/routes";
 
 const LIGHTING_OPTIONS: readonly { value: Lighting; label: string }[] = [

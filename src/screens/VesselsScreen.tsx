@@ -8,9 +8,9 @@ import { EmptyState } from "@/components/ui/empty-state";
 import { BackHeader } from "@/components/ui/header";
 import { Screen } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
-import { formatCount } from "@/lib/reference/format";
 import { searchVessels } from "@/lib/reference/search";
 import { getCategorySections } from "@/lib/reference/vessel-sections";
+import { formatCount } from "@/lib/terms/format-count";
 
 export function VesselsScreen(): ReactElement {
   const [query, setQuery] = useState("");

@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 import { CARDS } from "@/content/cards";
-import { formatCitation } from "@/lib/reference/citations";
+import { formatCitation } from "@/content/rules/citations";
 import { createProgressByCardId, NOW } from "../support/factories";
 import { advanceTime, openTab, pressButton, pressText, renderApp } from "../support/render-app";
 import { answerCard, getCurrentCard } from "../support/session";

@@ -55,3 +55,7 @@ export function createSettings(overrides = {}) {
     ...overrides,
   };
 }
+
+export function createVesselScene(configurationId, bearingDegrees, overrides = {}) {
+  return { kind: "vessel", configurationId, bearingDegrees, timeOfDay: "night", ...overrides };
+}

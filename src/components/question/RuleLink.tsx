@@ -1,6 +1,6 @@
 import BookOpen from "lucide-react-native/icons/book-open";
 import type { ReactElement } from "react";
-import { formatCitation } from "@/lib/reference/citations";
+import { formatCitation } from "@/content/rules/citations";
 import { GuardedButton } from "./GuardedButton";
 
 interface RuleLinkProps {

@@ -6,10 +6,10 @@ import { IconTile } from "@/components/ui/icon-tile";
 import { ListRow } from "@/components/ui/list-row";
 import { ListSurface } from "@/components/ui/surface";
 import { getConfiguration } from "@/content/configurations";
-import { findLookAlikes } from "@/lib/colregs/signature";
+import { getRuleId } from "@/content/rules/citations";
+import { findLookAlikeScenes } from "@/lib/colregs/look-alikes";
 import type { VesselScene } from "@/lib/colregs/types";
-import { getRuleId } from "@/lib/reference/citations";
-import { formatCount } from "@/lib/reference/format";
+import { formatCount } from "@/lib/terms/format-count";
 
 interface VesselLinksProps {
   scene: VesselScene;
@@ -20,7 +20,7 @@ interface VesselLinksProps {
 export function VesselLinks({ scene, onOpenLookAlikes }: VesselLinksProps): ReactElement {
   const [isRuleOpen, setIsRuleOpen] = useState(false);
   const { citation } = getConfiguration(scene.configurationId);
-  const lookAlikeCount = findLookAlikes(scene).length;
+  const lookAlikeCount = findLookAlikeScenes(scene).length;
   const countText = lookAlikeCount > 0 ? formatCount(lookAlikeCount, "other vessel") : "None";
   return (
     <>

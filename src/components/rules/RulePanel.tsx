@@ -9,15 +9,15 @@ import { IconTile } from "@/components/ui/icon-tile";
 import { Sheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
 import { getRule } from "@/content/rules";
-import type { Rule } from "@/content/rules/types";
-import { useTerms } from "@/hooks/useTerms";
 import {
   findCitedParagraph,
   formatCitation,
   getParagraphCitation,
   getRuleId,
   getRuleNumber,
-} from "@/lib/reference/citations";
+} from "@/content/rules/citations";
+import type { Rule } from "@/content/rules/types";
+import { useTerms } from "@/hooks/useTerms";
 import { getParagraphScenes } from "@/lib/reference/illustrations";
 import type { RulePanelReason } from "@/lib/study/session";
 import { ParagraphText } from "./ParagraphText";

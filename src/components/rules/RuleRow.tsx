@@ -2,8 +2,8 @@ import type { ReactElement } from "react";
 import { IconTile } from "@/components/ui/icon-tile";
 import { ListRow } from "@/components/ui/list-row";
 import { getRule } from "@/content/rules";
+import { formatCitation, getRuleNumber } from "@/content/rules/citations";
 import { useTerms } from "@/hooks/useTerms";
-import { formatCitation, getRuleNumber } from "@/lib/reference/citations";
 
 interface RuleRowProps {
   ruleId: string;

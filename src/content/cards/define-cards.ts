@@ -1,4 +1,4 @@
-import { getRuleId } from "@/lib/reference/citations";
+import { getRuleId } from "../rules/citations";
 import type { BearingSector, Card, CategoryId, Deck, Layer } from "../types";
 import { getOptionTermKey, type OptionId } from "./options";
 import type { VesselFilter } from "./options/types";

@@ -1,6 +1,6 @@
-import { hasCitation } from "@/lib/reference/citations";
 import { CATEGORIES, CATEGORIES_BY_ID } from "../categories";
 import { CONFIGURATIONS } from "../configurations";
+import { hasCitation } from "../rules/citations";
 import { CARDS, getCard } from ".";
 import releasedCardIds from "./released-card-ids.json";
 import { INTRODUCTION_CARD_IDS } from "./teaching-order";

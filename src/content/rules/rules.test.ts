@@ -1,9 +1,9 @@
-import { hasCitation } from "@/lib/reference/citations";
 import { formatText } from "@/lib/terms/format-text";
 import { getTermSet, TERM_SETS } from "@/lib/terms/term-sets";
 import { CATEGORIES } from "../categories";
 import { CONFIGURATIONS } from "../configurations";
 import { getRule, RULES } from ".";
+import { hasCitation } from "./citations";
 
 function getTemplate({ title, introduction, paragraphs }) {
   return [

@@ -1,38 +1,29 @@
 import { CARDS } from "@/content/cards";
+import { createVesselScene } from "../../../tests/support/factories";
 import { getComparisonScene } from "./compare";
 import { getCardThumbnailScene } from "./scenes";
 import { getOptionFilter } from "./vessel-filter";
 
-function createScene(overrides) {
-  return {
-    kind: "vessel",
-    configurationId: "restricted-under-50m-making-way",
-    timeOfDay: "night",
-    bearingDegrees: 52,
-    ...overrides,
-  };
-}
+const SCENE = createVesselScene("restricted-under-50m-making-way", 52);
 
 it("shows the chosen vessel from the same bearing at the same time of day", () => {
-  expect(getComparisonScene(createScene({ timeOfDay: "day" }), "option.nuc-making-way")).toEqual(
-    createScene({ configurationId: "not-under-command-making-way", timeOfDay: "day" })
+  expect(getComparisonScene({ ...SCENE, timeOfDay: "day" }, "option.nuc-making-way")).toEqual(
+    createVesselScene("not-under-command-making-way", 52, { timeOfDay: "day" })
   );
 });
 
 it("keeps the vessel's kind when the option gives only her motion", () => {
-  expect(getComparisonScene(createScene(), "option.stopped").configurationId).toBe(
-    "restricted-stopped"
-  );
+  expect(getComparisonScene(SCENE, "option.stopped").configurationId).toBe("restricted-stopped");
 });
 
 it("keeps the vessel's size when the option gives none", () => {
-  expect(getComparisonScene(createScene(), "option.cbd").configurationId).toBe(
+  expect(getComparisonScene(SCENE, "option.cbd").configurationId).toBe(
     "constrained-by-draft-under-50m"
   );
 });
 
 it("returns null for an option that describes no vessel", () => {
-  expect(getComparisonScene(createScene(), "option.heading-left")).toBeNull();
+  expect(getComparisonScene(SCENE, "option.heading-left")).toBeNull();
 });
 
 it("returns null for an arcs diagram", () => {

@@ -1,8 +1,10 @@
 import { getCardDefinition } from "@/content/cards/definitions";
 import { ANY_VESSEL_NAME, VESSEL_KIND_NAMES } from "@/content/cards/vessel-kinds";
 import type { Card } from "@/content/types";
-import { findLookAlikeScenes, getSceneLights } from "@/lib/colregs/signature";
+import { findLookAlikeScenes } from "@/lib/colregs/look-alikes";
+import { getSceneLights } from "@/lib/colregs/scene-lights";
 import type { Scene, VesselScene } from "@/lib/colregs/types";
+import { uncapitalizeText } from "@/lib/terms/letter-case";
 import {
   getOptionFilter,
   getVesselTraits,
@@ -33,7 +35,7 @@ function getLookAlikeName(lookAlike: VesselScene, scene: VesselScene): string {
   }
   // At bearingDegrees 0, a second masthead light lines up with the towing stack.
   if (scene.bearingDegrees === 0 && size === "large" && sceneSize === "small") {
-    return `Larger ${name.charAt(0).toLowerCase()}${name.slice(1)}`;
+    return `Larger ${uncapitalizeText(name)}`;
   }
   return name;
 }

@@ -1,14 +1,9 @@
 import { CONFIGURATIONS } from "@/content/configurations";
+import { createVesselScene } from "../../../tests/support/factories";
 import { describeScene } from "./describe";
 
-function describeVessel(configurationId, bearingDegrees, overrides = {}) {
-  return describeScene({
-    kind: "vessel",
-    configurationId,
-    bearingDegrees,
-    timeOfDay: "night",
-    ...overrides,
-  });
+function describeVessel(...parameters) {
+  return describeScene(createVesselScene(...parameters));
 }
 
 function describeSternArc(hiddenProperty) {

@@ -1,17 +1,9 @@
 import { getConfiguration } from "@/content/configurations";
-import { getSceneLights } from "./signature";
+import { getLightAppearance, SHAPE_NAMES } from "./names";
+import { getSceneLights } from "./scene-lights";
 import { getLateralOffset, groupLightStacks, groupShapeStacks, type Stack } from "./stacks";
-import type { ArcScene, Light, LightArc, Position, Scene, ShapeKind, VesselScene } from "./types";
+import type { ArcScene, LightArc, Position, Scene, VesselScene } from "./types";
 import { ARC_DEGREES } from "./visibility";
-
-export const SHAPE_NAMES: Readonly<Record<ShapeKind, string>> = {
-  ball: "ball",
-  "cone-up": "cone pointing up",
-  "cone-down": "cone pointing down",
-  cylinder: "cylinder",
-  diamond: "diamond",
-  "flag-a": "white and blue flag",
-};
 
 const ARC_EXTENTS: Readonly<Record<LightArc, string>> = {
   masthead: "from ahead to just abaft the beam on both sides",
@@ -23,13 +15,6 @@ const ARC_EXTENTS: Readonly<Record<LightArc, string>> = {
 
 /** Stacks that span less than this width read as one vertical line. */
 const MINIMUM_SPAN_METERS = 0.25;
-
-export function getLightAppearance({
-  color,
-  isFlashing,
-}: Pick<Light, "color" | "isFlashing">): string {
-  return isFlashing ? `flashing ${color}` : color;
-}
 
 function getHorizontalPosition(offsetMeters: number, allOffsetsMeters: number[]): string {
   const leftMeters = Math.min(...allOffsetsMeters);

@@ -1,8 +1,8 @@
 import { CONFIGURATIONS } from "@/content/configurations";
 import type { BearingSector } from "@/content/types";
-import { getLightAppearance } from "./describe";
-import { groupLightStacks, groupShapeStacks, isAnchorLight } from "./stacks";
-import type { Configuration, Light, LightArc, ShapeKind, TimeOfDay, VesselScene } from "./types";
+import { buildNamedStacks, getMissingCount, type NamedStack } from "./match-stacks";
+import { getLightAppearance } from "./names";
+import type { Configuration, Light, ShapeKind, TimeOfDay, VesselScene } from "./types";
 import { isArcVisible } from "./visibility";
 
 export type ObservedLight = Pick<Light, "color" | "isFlashing">;
@@ -32,99 +32,16 @@ const SECTOR_BEARINGS: readonly (readonly [BearingSector, number])[] = [
   ["astern", 180],
 ];
 
-/** Stacks with a smaller vertical gap are level, so they can be entered in either order. */
-const LEVEL_TOLERANCE_METERS = 0.5;
-
-/**
- * Annex I does not fix the height of an anchor light relative to a signal, so it is tried at its
- * modelled height, above every other light, and below every other light.
- */
-const ANCHOR_LIGHT_OFFSETS_METERS = [0, 1000, -1000];
-
-/** A stack of lights or shapes, reduced to what the matching needs. */
-interface NamedStack {
-  names: string[];
-  arc: LightArc;
-  topMeters: number;
-  bottomMeters: number;
-  isAnchorLight: boolean;
-}
-
-function buildStacks(configuration: Configuration, timeOfDay: TimeOfDay): NamedStack[] {
-  return timeOfDay === "night"
-    ? groupLightStacks(configuration.lights).map((stack) => ({
-        names: stack.map(getLightAppearance),
-        arc: stack[0].arc,
-        topMeters: stack[0].z,
-        bottomMeters: (stack.at(-1) ?? stack[0]).z,
-        isAnchorLight: isAnchorLight(stack, configuration),
-      }))
-    : groupShapeStacks(configuration.shapes).map((stack) => ({
-        names: stack.map((shape) => shape.kind),
-        arc: "all-round",
-        topMeters: stack[0].z,
-        bottomMeters: (stack.at(-1) ?? stack[0]).z,
-        isAnchorLight: false,
-      }));
-}
-
 const stackCache: Partial<Record<TimeOfDay, Map<Configuration, NamedStack[]>>> = {};
 
 function getStacksByConfiguration(timeOfDay: TimeOfDay): Map<Configuration, NamedStack[]> {
   stackCache[timeOfDay] ??= new Map(
-    CONFIGURATIONS.map((configuration) => [configuration, buildStacks(configuration, timeOfDay)])
+    CONFIGURATIONS.map((configuration) => [
+      configuration,
+      buildNamedStacks(configuration, timeOfDay),
+    ])
   );
   return stackCache[timeOfDay];
-}
-
-/**
- * Returns true if each of `names` can be assigned its own item of `stacks` so that no item is
- * above an earlier one. Stacks that overlap in height may be interleaved in any way.
- */
-function matchesInOrder(
-  names: readonly string[],
-  stacks: readonly NamedStack[],
-  anchorOffsetMeters: number
-): boolean {
-  const nextItemIndexes = stacks.map(() => 0);
-  const matchFrom = (nameIndex: number, ceilingMeters: number): boolean => {
-    const name = names[nameIndex];
-    return (
-      name === undefined ||
-      stacks.some((stack, stackIndex) => {
-        const startIndex = nextItemIndexes[stackIndex] ?? 0;
-        const itemIndex = stack.names.indexOf(name, startIndex);
-        const offsetMeters = stack.isAnchorLight ? anchorOffsetMeters : 0;
-        if (itemIndex < 0 || stack.bottomMeters + offsetMeters > ceilingMeters) {
-          return false;
-        }
-        nextItemIndexes[stackIndex] = itemIndex + 1;
-        const isMatch = matchFrom(
-          nameIndex + 1,
-          Math.min(ceilingMeters, stack.topMeters + offsetMeters + LEVEL_TOLERANCE_METERS)
-        );
-        nextItemIndexes[stackIndex] = startIndex;
-        return isMatch;
-      })
-    );
-  };
-  return matchFrom(0, Number.POSITIVE_INFINITY);
-}
-
-/** Returns how many items of `stacks` are not in `names`, or null if `names` does not fit. */
-function getMissingCount(names: readonly string[], stacks: readonly NamedStack[]): number | null {
-  let missingCount = -names.length;
-  let hasAnchorLight = false;
-  for (const stack of stacks) {
-    missingCount += stack.names.length;
-    hasAnchorLight ||= stack.isAnchorLight;
-  }
-  const isMatch =
-    missingCount >= 0 &&
-    (hasAnchorLight ? ANCHOR_LIGHT_OFFSETS_METERS : [0]).some((offsetMeters) =>
-      matchesInOrder(names, stacks, offsetMeters)
-    );
-  return isMatch ? missingCount : null;
 }
 
 /** Returns the sectors in which the configuration comes closest to `names`. */

@@ -1,13 +1,9 @@
-import { CONFIGURATIONS, getConfiguration } from "@/content/configurations";
-import { getLateralOffset, groupLightStacks, groupShapeStacks, type Stack } from "./stacks";
-import type { Configuration, Light, Position, Shape, VesselScene } from "./types";
-import { getVisibleLights, isLightWithheld, isSidelight } from "./visibility";
-
-/**
- * One bearing for each signature that a vessel can have: each set of visible arcs, with a
- * dredger's side signals forward of, on and abaft the beam.
- */
-const SAMPLE_BEARINGS_DEGREES = [45, 315, 0, 180, 90, 270, 105, 255];
+import { getConfiguration } from "@/content/configurations";
+import { getLightAppearance } from "./names";
+import { getSceneLights } from "./scene-lights";
+import { getLateralOffset, groupLightStacks, groupShapeStacks } from "./stacks";
+import type { Light, Position, Shape, VesselScene } from "./types";
+import { isSidelight } from "./visibility";
 
 /** Two stacks closer than this, as the observer sees them, are in line. */
 const IN_LINE_TOLERANCE_METERS = 0.25;
@@ -21,14 +17,8 @@ interface Feature {
   position: Position;
 }
 
-export function getSceneLights(scene: VesselScene): Light[] {
-  return getVisibleLights(getConfiguration(scene.configurationId), scene.bearingDegrees).filter(
-    (light) => !isLightWithheld(light, scene)
-  );
-}
-
-function getStackName(stack: Stack<Light>): string {
-  return stack.map(({ color, isFlashing }) => (isFlashing ? `flashing-${color}` : color)).join("/");
+export function isColoredSignalLight({ arc, color }: Light): boolean {
+  return arc === "all-round" && color !== "white";
 }
 
 /**
@@ -38,14 +28,12 @@ function getStackName(stack: Stack<Light>): string {
  */
 function getLightFeatures(lights: readonly Light[]): Feature[] {
   const isSideView = lights.filter(isSidelight).length === 1;
-  const hasColoredSignal = lights.some(
-    (light) => light.arc === "all-round" && light.color !== "white"
-  );
+  const hasColoredSignal = lights.some(isColoredSignalLight);
   return groupLightStacks(lights).flatMap((stack) => {
     const isMasthead = stack[0].arc === "masthead";
     const prefix = isMasthead && hasColoredSignal ? "upper-" : "";
     if ((isMasthead && isSideView) || stack.some((light) => light.color !== "white")) {
-      return [{ name: prefix + getStackName(stack), position: stack[0] }];
+      return [{ name: prefix + stack.map(getLightAppearance).join("/"), position: stack[0] }];
     }
     return stack.map((light) => ({ name: `${prefix}white`, position: light }));
   });
@@ -86,65 +74,4 @@ export function getSceneSignature(scene: VesselScene): string {
   const names = features.map((feature) => feature.name).sort();
   const clearSide = getClearSide(features, scene.bearingDegrees);
   return [scene.timeOfDay, ...names, ...(clearSide ? [clearSide] : [])].join(" ");
-}
-
-/** Maps a configuration and a kind of scene to its scenes by signature. Filled on demand. */
-const sceneCache = new Map<string, Map<string, VesselScene>>();
-
-function getScenesBySignature(
-  configurationId: string,
-  { timeOfDay, isSignalOnly = false }: VesselScene
-): Map<string, VesselScene> {
-  const cacheKey = `${configurationId} ${timeOfDay} ${isSignalOnly}`;
-  let scenes = sceneCache.get(cacheKey);
-  if (!scenes) {
-    scenes = new Map();
-    for (const bearingDegrees of SAMPLE_BEARINGS_DEGREES) {
-      const scene: VesselScene = {
-        kind: "vessel",
-        configurationId,
-        timeOfDay,
-        bearingDegrees,
-        isSignalOnly,
-      };
-      const signature = getSceneSignature(scene);
-      scenes.set(signature, scenes.get(signature) ?? scene);
-    }
-    sceneCache.set(cacheKey, scenes);
-  }
-  return scenes;
-}
-
-export function isSameFromAnyBearing(scene: VesselScene): boolean {
-  return getScenesBySignature(scene.configurationId, scene).size === 1;
-}
-
-/** Returns a test that rules out most configurations before any signature is computed. */
-function createCandidateFilter(scene: VesselScene): (candidate: Configuration) => boolean {
-  if (scene.timeOfDay === "day") {
-    const shapeCount = getConfiguration(scene.configurationId).shapes.length;
-    return (candidate) => candidate.shapes.length === shapeCount;
-  }
-  // A colored all-round light shows from every bearing, so look-alikes have the same ones.
-  const getSignalKey = ({ lights }: Configuration): string =>
-    lights
-      .filter((light) => light.arc === "all-round" && light.color !== "white")
-      .map((light) => light.color)
-      .sort()
-      .join();
-  const signalKey = getSignalKey(getConfiguration(scene.configurationId));
-  return (candidate) => getSignalKey(candidate) === signalKey;
-}
-
-/** Returns one scene of each other configuration that has this scene's signature from some bearing. */
-export function findLookAlikeScenes(scene: VesselScene): VesselScene[] {
-  const signature = getSceneSignature(scene);
-  return CONFIGURATIONS.filter(createCandidateFilter(scene)).flatMap(({ id }) =>
-    id === scene.configurationId ? [] : (getScenesBySignature(id, scene).get(signature) ?? [])
-  );
-}
-
-/** Returns every other configuration that a lookout could not tell from this scene. */
-export function findLookAlikes(scene: VesselScene): Configuration[] {
-  return findLookAlikeScenes(scene).map(({ configurationId }) => getConfiguration(configurationId));
 }

@@ -1,9 +1,9 @@
 import { getConfiguration } from "@/content/configurations";
+import { getParagraphCitation, isWithinCitation } from "@/content/rules/citations";
 import type { Paragraph, Rule } from "@/content/rules/types";
 import { VESSELS } from "@/content/vessels";
 import { BOW_BEARING_DEGREES } from "@/lib/colregs/identify";
 import type { TimeOfDay, VesselScene } from "@/lib/colregs/types";
-import { getParagraphCitation, isWithinCitation } from "./citations";
 
 /** Returns the scene that stands for a vessel in a list. */
 export function getVesselScene(

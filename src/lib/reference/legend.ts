@@ -1,4 +1,4 @@
-import { getLightAppearance, SHAPE_NAMES } from "@/lib/colregs/describe";
+import { getLightAppearance, SHAPE_NAMES } from "@/lib/colregs/names";
 import {
   groupLightStacks,
   groupShapeStacks,
@@ -6,7 +6,8 @@ import {
   type Stack,
 } from "@/lib/colregs/stacks";
 import type { Configuration, Light, LightArc, Shape } from "@/lib/colregs/types";
-import { capitalizeText, formatCount } from "./format";
+import { formatCount } from "@/lib/terms/format-count";
+import { capitalizeText } from "@/lib/terms/letter-case";
 
 /** One line of a vessel's legend: a signal, or several lights or shapes with the same name. */
 export interface LegendEntry<Item> {

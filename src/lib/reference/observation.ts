@@ -1,7 +1,7 @@
-import { getLightAppearance, SHAPE_NAMES } from "@/lib/colregs/describe";
 import type { Observation } from "@/lib/colregs/identify";
+import { getLightAppearance, SHAPE_NAMES } from "@/lib/colregs/names";
 import type { LightColor, ShapeKind, TimeOfDay } from "@/lib/colregs/types";
-import { capitalizeText } from "./format";
+import { capitalizeText } from "@/lib/terms/letter-case";
 
 /** One more than any vessel shows from one bearing. */
 export const MAX_ENTRY_COUNT = 12;

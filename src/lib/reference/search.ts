@@ -1,9 +1,9 @@
 import { getConfiguration } from "@/content/configurations";
+import { formatCitation } from "@/content/rules/citations";
 import { VESSELS, type Vessel } from "@/content/vessels";
 import { SEARCH_KEYWORDS } from "@/content/vessels/keywords";
 import { formatText } from "@/lib/terms/format-text";
 import { TERM_SETS } from "@/lib/terms/term-sets";
-import { formatCitation } from "./citations";
 
 const SEPARATOR_PATTERN = /[\s\u2010-\u2015\u2018-\u201F!-/:-@[-`{-~]+/;
 const METERS_PATTERN = /(\d)met(?:re|er)s?/g;

@@ -1,13 +1,13 @@
 import { CATEGORIES } from "@/content/categories";
 import { getConfiguration } from "@/content/configurations";
+import { formatCitation } from "@/content/rules/citations";
 import type { BearingSector } from "@/content/types";
 import type { Vessel } from "@/content/vessels";
 import type { IdentifyMatch } from "@/lib/colregs/identify";
-import { findLookAlikeScenes, isSameFromAnyBearing } from "@/lib/colregs/signature";
+import { findLookAlikeScenes, isSameFromAnyBearing } from "@/lib/colregs/look-alikes";
 import type { VesselScene } from "@/lib/colregs/types";
 import { getBearingName } from "@/lib/colregs/visibility";
-import { formatCitation } from "./citations";
-import { formatCount } from "./format";
+import { formatCount } from "@/lib/terms/format-count";
 import { getVesselScene } from "./illustrations";
 
 export interface VesselListItem {

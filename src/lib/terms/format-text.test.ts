@@ -1,5 +1,5 @@
 import { formatText, getTerm } from "./format-text";
-import { getCertificationName, getTermSet, TERM_SETS } from "./term-sets";
+import { getTermSet, TERM_SETS } from "./term-sets";
 
 const RYA = getTermSet("rya", "day-skipper");
 const IYT = getTermSet("iyt", "yachtmaster-coastal");
@@ -8,10 +8,6 @@ const ASA = getTermSet("asa", "103");
 describe("formatText", () => {
   it("uses the term of the given set", () => {
     expect(formatText(ASA, "her {draught}")).toBe("her draft");
-  });
-
-  it("falls back to the default set", () => {
-    expect(getTerm({ association: "other", level: "1", terms: {} }, "draught")).toBe("draught");
   });
 
   it("capitalizes a capitalized placeholder", () => {
@@ -32,13 +28,10 @@ describe("formatText", () => {
   });
 });
 
-it("has a term set for each of the ten levels", () => {
-  expect(TERM_SETS).toHaveLength(10);
+it("getTerm falls back to the default set", () => {
+  expect(getTerm({ association: "other", level: "1", terms: {} }, "draught")).toBe("draught");
 });
 
-it.each([
-  ["rya", "day-skipper", "RYA Day Skipper"],
-  ["asa", "104", "ASA 104"],
-])("names the certification %s %s as %s", (association, level, expectedName) => {
-  expect(getCertificationName(association, level)).toBe(expectedName);
+it("has a term set for each of the ten levels", () => {
+  expect(TERM_SETS).toHaveLength(10);
 });

@@ -1,4 +1,5 @@
 import type { TermSet } from "@/content/types";
+import { capitalizeText, uncapitalizeText } from "./letter-case";
 import { DEFAULT_TERM_SET } from "./term-sets";
 
 const PLACEHOLDER_PATTERN = /\{([^{}]+)\}/g;
@@ -30,9 +31,9 @@ function expandPlaceholder(termSet: TermSet, placeholder: string): string {
   if (meters && unitKey) {
     return formatLength(termSet, meters, unitKey);
   }
-  const termKey = placeholder.charAt(0).toLowerCase() + placeholder.slice(1);
+  const termKey = uncapitalizeText(placeholder);
   const term = getTerm(termSet, termKey);
-  return termKey === placeholder ? term : term.charAt(0).toUpperCase() + term.slice(1);
+  return termKey === placeholder ? term : capitalizeText(term);
 }
 
 /** Expands {draught}, {Draught}, {50 m} and {50 metres} in `template`. */

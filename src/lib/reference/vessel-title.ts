@@ -1,14 +1,4 @@
-const FIRST_LETTER_PATTERN = /^\{?[a-z]/;
-
-/** Formats a count of a noun whose plural adds "s": "1 light", "2 lights". */
-export function formatCount(count: number, noun: string): string {
-  return `${count} ${noun}${count === 1 ? "" : "s"}`;
-}
-
-/** Capitalizes text, or a template that starts with a term placeholder. */
-export function capitalizeText(text: string): string {
-  return text.replace(FIRST_LETTER_PATTERN, (letter) => letter.toUpperCase());
-}
+import { capitalizeText } from "@/lib/terms/letter-case";
 
 /** The most characters that fit a screen's header in two lines on a small phone. */
 const MAX_TITLE_LENGTH = 36;

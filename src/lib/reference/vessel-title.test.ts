@@ -1,4 +1,4 @@
-import { splitVesselName } from "./format";
+import { splitVesselName } from "./vessel-title";
 
 describe("splitVesselName", () => {
   it("keeps a short name whole", () => {

@@ -1,4 +1,4 @@
-import { getRule } from "@/content/rules";
+import { getRule } from ".";
 import { findCitedParagraph, formatCitation, getRuleId, hasCitation } from "./citations";
 
 describe("getRuleId", () => {

@@ -1,5 +1,5 @@
-import { RULES } from "@/content/rules";
-import type { Paragraph, Rule } from "@/content/rules/types";
+import { RULES } from ".";
+import type { Paragraph, Rule } from "./types";
 
 const ANNEX_PREFIX = "Annex ";
 
