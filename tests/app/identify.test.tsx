@@ -22,8 +22,8 @@ describe("Identify", () => {
   it("lists complete matches first, each with its bearing", async () => {
     await enterKeys("Red", "Red", "White");
     const [firstRow, secondRow, thirdRow] = screen.getAllByTestId("vessel-row");
-    expect(firstRow).toHaveTextContent("Aground, under 50 mFrom any bearing");
-    expect(secondRow).toHaveTextContent("Not under command, making wayFrom astern");
+    expect(firstRow).toHaveTextContent("Not under command, making wayFrom astern");
+    expect(secondRow).toHaveTextContent("Aground, under 50 mFrom any bearing");
     expect(thirdRow).toHaveTextContent(/1 more light$/);
   });
 

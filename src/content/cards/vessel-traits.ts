@@ -8,7 +8,7 @@ export type Size = "small" | "large" | "any";
 
 export type VesselTraits = readonly [kind: VesselKind, motion: Motion, size: Size];
 
-/** Options select configurations by these traits. The more common vessel comes first. */
+/** Options select configurations by these traits. The order is CONFIGURATION_IDS_BY_FREQUENCY. */
 export const TRAITS_BY_CONFIGURATION_ID = {
   "power-under-50m": ["power", "underway", "small"],
   "power-50m-or-more": ["power", "underway", "large"],
@@ -101,3 +101,8 @@ export const TRAITS_BY_CONFIGURATION_ID = {
 } satisfies Record<string, VesselTraits>;
 
 export type ConfigurationId = keyof typeof TRAITS_BY_CONFIGURATION_ID;
+
+/** Every configuration id, with the plainest and most common vessels first. */
+export const CONFIGURATION_IDS_BY_FREQUENCY: readonly string[] = Object.keys(
+  TRAITS_BY_CONFIGURATION_ID
+);

@@ -1,7 +1,11 @@
 import { OPTIONS_BY_TERM_KEY } from "@/content/cards/options";
 import type { VesselFilter } from "@/content/cards/options/types";
 import { PARENT_KINDS, type VesselKind } from "@/content/cards/vessel-kinds";
-import { TRAITS_BY_CONFIGURATION_ID, type VesselTraits } from "@/content/cards/vessel-traits";
+import {
+  CONFIGURATION_IDS_BY_FREQUENCY,
+  TRAITS_BY_CONFIGURATION_ID,
+  type VesselTraits,
+} from "@/content/cards/vessel-traits";
 
 const TRAITS: Readonly<Record<string, VesselTraits>> = TRAITS_BY_CONFIGURATION_ID;
 
@@ -36,7 +40,9 @@ export function namesConfiguration(configurationId: string, filter: VesselFilter
 }
 
 export function listMatchingConfigurationIds(filter: VesselFilter): string[] {
-  return Object.keys(TRAITS).filter((configurationId) => matchesFilter(configurationId, filter));
+  return CONFIGURATION_IDS_BY_FREQUENCY.filter((configurationId) =>
+    matchesFilter(configurationId, filter)
+  );
 }
 
 /** Returns null when the option describes no vessel. */

@@ -1,8 +1,9 @@
-import { CONFIGURATIONS } from "@/content/configurations";
+import { CONFIGURATION_IDS_BY_FREQUENCY } from "@/content/cards/vessel-traits";
+import { getConfiguration } from "@/content/configurations";
 import type { BearingSector } from "@/content/types";
 import { buildNamedStacks, getMissingCount, type NamedStack } from "./match-stacks";
 import { getLightAppearance } from "./names";
-import type { Configuration, Light, ShapeKind, TimeOfDay, VesselScene } from "./types";
+import type { Light, ShapeKind, TimeOfDay, VesselScene } from "./types";
 import { isArcVisible } from "./visibility";
 
 export type ObservedLight = Pick<Light, "color" | "isFlashing">;
@@ -21,7 +22,7 @@ export interface IdentifyMatch {
   missingCount: number;
 }
 
-/** From this far round the bow, fore-and-aft and side-by-side signals are both seen apart. */
+/** At this bearing, signals that are spaced fore and aft or side by side do not overlap. */
 export const BOW_BEARING_DEGREES = 56;
 
 /** The same lights show throughout a sector; its picture is taken from this bearing. */
@@ -32,13 +33,14 @@ const SECTOR_BEARINGS: readonly (readonly [BearingSector, number])[] = [
   ["astern", 180],
 ];
 
-const stackCache: Partial<Record<TimeOfDay, Map<Configuration, NamedStack[]>>> = {};
+const stackCache: Partial<Record<TimeOfDay, Map<string, NamedStack[]>>> = {};
 
-function getStacksByConfiguration(timeOfDay: TimeOfDay): Map<Configuration, NamedStack[]> {
+/** The map is in the order of CONFIGURATION_IDS_BY_FREQUENCY. */
+function getStacksByConfigurationId(timeOfDay: TimeOfDay): Map<string, NamedStack[]> {
   stackCache[timeOfDay] ??= new Map(
-    CONFIGURATIONS.map((configuration) => [
-      configuration,
-      buildNamedStacks(configuration, timeOfDay),
+    CONFIGURATION_IDS_BY_FREQUENCY.map((id) => [
+      id,
+      buildNamedStacks(getConfiguration(id), timeOfDay),
     ])
   );
   return stackCache[timeOfDay];
@@ -67,7 +69,7 @@ function findBestMatch(
 
 /**
  * Returns one match for each vessel that could show `observation`: the most complete first, and
- * among equals the one that matches from the most sectors.
+ * among equals the most common vessel first.
  */
 export function identifyVessels(observation: Observation): IdentifyMatch[] {
   const { timeOfDay } = observation;
@@ -77,14 +79,11 @@ export function identifyVessels(observation: Observation): IdentifyMatch[] {
     return [];
   }
   const matches: IdentifyMatch[] = [];
-  for (const [configuration, stacks] of getStacksByConfiguration(timeOfDay)) {
-    const match = findBestMatch(names, stacks, configuration.id, timeOfDay);
+  for (const [configurationId, stacks] of getStacksByConfigurationId(timeOfDay)) {
+    const match = findBestMatch(names, stacks, configurationId, timeOfDay);
     if (match) {
       matches.push(match);
     }
   }
-  return matches.sort(
-    (first, second) =>
-      first.missingCount - second.missingCount || second.sectors.length - first.sectors.length
-  );
+  return matches.sort((first, second) => first.missingCount - second.missingCount);
 }
