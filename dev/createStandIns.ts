@@ -13,7 +13,7 @@ export interface StandIns extends Services {
   clock: SettableClock;
 }
 
-export interface StandInOptions {
+interface StandInOptions {
   /** The records in storage at launch. */
   data?: Partial<StoredData>;
   /** Stops the clock at this time. Without it, the clock runs with the device's. */

@@ -1,7 +1,7 @@
 import type { Billing, Product, PurchaseResult, Transaction } from "@/services/types";
 
 export const BILLING_OUTCOMES = ["success", "cancel", "fail", "pending", "unreachable"] as const;
-export type BillingOutcome = (typeof BILLING_OUTCOMES)[number];
+type BillingOutcome = (typeof BILLING_OUTCOMES)[number];
 
 export const FAKE_PRODUCTS: readonly Product[] = [
   { id: "tip.small", title: "Small tip", price: "£0.99" },

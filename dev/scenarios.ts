@@ -6,10 +6,15 @@ import { STORAGE_KEYS } from "@/lib/storage/keys";
 import type { StoredData } from "@/lib/storage/types";
 import { addCalendarDays, toLocalDate } from "@/lib/study/local-date";
 import { createSeededRandom } from "@/lib/study/random";
-import { createCardProgress } from "@/lib/study/scheduling";
+import { createCardProgress, createInitialProgress } from "@/lib/study/scheduling";
 import type { CardProgress } from "@/lib/study/types";
 import { createMemoryStorage, type MemoryStorage } from "./memoryStorage";
-import { createExamResults, getLearnerAccuracy, simulateStudy } from "./simulateStudy";
+import {
+  createExamResults,
+  getExpertAccuracy,
+  getLearnerAccuracy,
+  simulateStudy,
+} from "./simulateStudy";
 
 const RANDOM_SEED = 7;
 const TEN_YEAR_DAY_COUNT = 3652;
@@ -21,11 +26,10 @@ function listDayOffsets(firstOffset: number, lastOffset: number): number[] {
 
 function createOnboardedData(createdAt: Date, cardsPerSession = 20): StoredData {
   const data = createEmptyData(createdAt);
-  const rows = CARDS.map(({ id }) => [id, createCardProgress(id, toLocalDate(createdAt))]);
   return {
     ...data,
     settings: { ...data.settings, association: "rya", level: "day-skipper", cardsPerSession },
-    cardProgress: Object.fromEntries(rows),
+    cardProgress: createInitialProgress(CARDS, toLocalDate(createdAt)),
   };
 }
 
@@ -37,7 +41,7 @@ function createMasteredRows(firstDueDate: string, attempts: number): StoredData[
       ...createCardProgress(card.id, addCalendarDays(firstDueDate, cardIndex % 14)),
       box: cardIndex % 3 === 0 ? 4 : 5,
       attempts,
-      correct: Math.round((attempts * (1 + getLearnerAccuracy(card))) / 2),
+      correct: Math.round(attempts * getExpertAccuracy(card)),
       lastResult: "right",
       state: "mastered",
     },
@@ -57,11 +61,11 @@ export function createMidCourseData(now: Date): StoredData {
 }
 
 /** Every card has been answered, today's session is done and no review is due before tomorrow. */
-export function createNothingDueData(now: Date): StoredData {
+function createNothingDueData(now: Date): StoredData {
   const data = simulateStudy(createOnboardedData(subDays(now, 45), 50), {
     now,
     dayOffsets: listDayOffsets(45, 0),
-    getAccuracy: (card) => (1 + getLearnerAccuracy(card)) / 2,
+    getAccuracy: getExpertAccuracy,
     random: createSeededRandom(RANDOM_SEED),
   });
   const tomorrow = addCalendarDays(toLocalDate(now), 1);
@@ -99,7 +103,7 @@ function createAllMasteredData(now: Date): StoredData {
 }
 
 /** Daily 50-card sessions. Only the sessions that storage keeps are simulated answer by answer. */
-export function createTenYearData(now: Date): StoredData {
+function createTenYearData(now: Date): StoredData {
   const earlierDayCount = TEN_YEAR_DAY_COUNT - MAX_SESSION_COUNT;
   const lastStudyDate = toLocalDate(subDays(now, MAX_SESSION_COUNT + 1));
   const examScores = Array.from({ length: MAX_EXAM_RESULT_COUNT }, (_, index) => 16 + (index % 5));
@@ -115,7 +119,7 @@ export function createTenYearData(now: Date): StoredData {
   return simulateStudy(earlierData, {
     now,
     dayOffsets: listDayOffsets(MAX_SESSION_COUNT, 1),
-    getAccuracy: (card) => (1 + getLearnerAccuracy(card)) / 2,
+    getAccuracy: getExpertAccuracy,
     random: createSeededRandom(RANDOM_SEED),
   });
 }

@@ -25,7 +25,12 @@ export function getLearnerAccuracy({ categoryId }: Card): number {
   return ACCURACY_BY_CATEGORY[categoryId] ?? DEFAULT_ACCURACY;
 }
 
-export interface StudyPlan {
+/** Half the miss rate of getLearnerAccuracy. */
+export function getExpertAccuracy(card: Card): number {
+  return (1 + getLearnerAccuracy(card)) / 2;
+}
+
+interface StudyPlan {
   now: Date;
   /** One session runs for each entry, that many days before `now`. Oldest first. */
   dayOffsets: readonly number[];

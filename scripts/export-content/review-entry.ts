@@ -6,6 +6,7 @@ import { findCitedParagraph, formatCitation } from "@/content/rules/citations";
 import type { Card, Layer } from "@/content/types";
 import { getCouldAlsoBe } from "@/lib/cards/look-alikes";
 import { getCardThumbnailScene } from "@/lib/cards/scenes";
+import { formatDegrees } from "@/lib/colregs/visibility";
 import { formatText, getTerm } from "@/lib/terms/format-text";
 import { DEFAULT_TERM_SET, TERM_SETS } from "@/lib/terms/term-sets";
 import { getCardHash } from "./card-hash";
@@ -34,10 +35,6 @@ function formatTemplate(template: string): string {
 
 function formatTerm(termKey: string): string {
   return getTerm(DEFAULT_TERM_SET, termKey);
-}
-
-function formatDegrees(degrees: number): string {
-  return `${String((degrees + 360) % 360).padStart(3, "0")}°`;
 }
 
 function getCaption(card: Card): string {

@@ -54,6 +54,6 @@ export interface Category {
 export interface TermSet {
   association: string;
   level: string;
-  /** The terms that differ from the default set. */
+  /** Every term in the default set; in any other, the terms that differ from it. */
   terms: Readonly<Record<string, string>>;
 }

@@ -16,7 +16,7 @@ export interface ObservationEntry {
   clearKeys: () => void;
 }
 
-/** Holds what has been entered on Identify. Lights and shapes are kept apart, so a switch loses nothing. */
+/** Holds the keys pressed on Identify, in a separate list for each timeOfDay. */
 export function useObservation(): ObservationEntry {
   const [timeOfDay, setTimeOfDay] = useState<TimeOfDay>("night");
   const [keysByTime, setKeysByTime] = useState<Record<TimeOfDay, ObservationKey[]>>({

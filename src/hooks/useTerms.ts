@@ -3,7 +3,7 @@ import { useSettings } from "@/lib/store/settings";
 import { formatText, getTerm } from "@/lib/terms/format-text";
 import { getTermSet } from "@/lib/terms/term-sets";
 
-export interface Terms {
+interface Terms {
   formatText: (template: string) => string;
   getTerm: (termKey: string) => string;
 }

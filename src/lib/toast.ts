@@ -1,5 +1,6 @@
-import { AccessibilityInfo, Platform } from "react-native";
+import { Platform } from "react-native";
 import { toast } from "sonner-native";
+import { announceMessage } from "./announcements";
 
 export interface ToastMessage {
   tone: "success" | "info" | "error";
@@ -12,6 +13,6 @@ export function showToast({ tone, title, description }: ToastMessage): void {
   toast[tone](title, { id: title, description });
   // TalkBack reads the toast's live region. VoiceOver has no live regions.
   if (Platform.OS === "ios") {
-    AccessibilityInfo.announceForAccessibility(description ? `${title}. ${description}` : title);
+    announceMessage(description ? `${title}. ${description}` : title);
   }
 }

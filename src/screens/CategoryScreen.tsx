@@ -1,5 +1,5 @@
 import Timer from "lucide-react-native/icons/timer";
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 import { FlatList, View } from "react-native";
 import { CardRow } from "@/components/progress/CardRow";
 import { FigureTiles } from "@/components/progress/FigureTiles";
@@ -11,6 +11,7 @@ import { SectionTitle } from "@/components/ui/section";
 import { CARDS } from "@/content/cards";
 import { CATEGORIES_BY_ID } from "@/content/categories";
 import { useFocusedAtomValue } from "@/hooks/useFocusedAtomValue";
+import { useRulePanel } from "@/hooks/useRulePanel";
 import { useTerms } from "@/hooks/useTerms";
 import { queueInputAtom } from "@/lib/store/study";
 import { countStates, getCategoryScores, sumScores } from "@/lib/study/statistics";
@@ -21,7 +22,7 @@ export function CategoryScreen({ navigation, route }: ScreenProps<"Category">): 
   const { categoryId } = route.params;
   const { formatText } = useTerms();
   const { progressByCardId, today } = useFocusedAtomValue(queueInputAtom);
-  const [openCitation, setOpenCitation] = useState<string | null>(null);
+  const { openRule, rulePanelProps } = useRulePanel();
   const cards = CARDS.filter((card) => card.categoryId === categoryId);
   const stateCounts = countStates(cards, progressByCardId);
   const score = sumScores(getCategoryScores(cards, progressByCardId));
@@ -50,16 +51,13 @@ export function CategoryScreen({ navigation, route }: ScreenProps<"Category">): 
         renderItem={({ item: card }) => (
           <CardRow
             card={card}
-            onPress={() => setOpenCitation(card.citation)}
+            onPress={() => openRule(card.citation)}
             progress={progressByCardId[card.id]}
             today={today}
           />
         )}
       />
-      <RulePanel
-        onClose={() => setOpenCitation(null)}
-        request={openCitation ? { citation: openCitation } : null}
-      />
+      <RulePanel {...rulePanelProps} />
     </Screen>
   );
 }

@@ -1,6 +1,6 @@
 import { useAtomValue } from "jotai";
 import Trophy from "lucide-react-native/icons/trophy";
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 import { MissedQuestion } from "@/components/exam/MissedQuestion";
 import { getScopeName } from "@/components/exam/scope-name";
 import { CategoryScoreList } from "@/components/question/CategoryScoreList";
@@ -13,6 +13,7 @@ import { Screen } from "@/components/ui/screen";
 import { Section } from "@/components/ui/section";
 import { Surface } from "@/components/ui/surface";
 import { Text } from "@/components/ui/text";
+import { useRulePanel } from "@/hooks/useRulePanel";
 import { useTerms } from "@/hooks/useTerms";
 import { examReportAtom } from "@/lib/store/exam";
 import { formatDuration } from "@/lib/study/format";
@@ -22,7 +23,7 @@ import type { ScreenProps } from "@/navigation/routes";
 export function ExamResultScreen({ navigation }: ScreenProps<"ExamResult">): ReactElement {
   const { formatText } = useTerms();
   const { result, answers } = useAtomValue(examReportAtom);
-  const [openCitation, setOpenCitation] = useState<string | null>(null);
+  const { openRule, rulePanelProps } = useRulePanel();
   const scores = scoreAnswers(answers);
   const misses = answers.filter(({ isCorrect }) => !isCorrect);
   return (
@@ -44,7 +45,7 @@ export function ExamResultScreen({ navigation }: ScreenProps<"ExamResult">): Rea
       ) : (
         <Section title={`${misses.length} to look at again`}>
           {misses.map((answer) => (
-            <MissedQuestion answer={answer} key={answer.card.id} onOpenRule={setOpenCitation} />
+            <MissedQuestion answer={answer} key={answer.card.id} onOpenRule={openRule} />
           ))}
         </Section>
       )}
@@ -52,10 +53,7 @@ export function ExamResultScreen({ navigation }: ScreenProps<"ExamResult">): Rea
       <Text className="px-4 text-center" tone="muted-foreground" variant="caption">
         This is a practice score. Ask your school what its exam requires.
       </Text>
-      <RulePanel
-        onClose={() => setOpenCitation(null)}
-        request={openCitation ? { citation: openCitation } : null}
-      />
+      <RulePanel {...rulePanelProps} />
     </Screen>
   );
 }

@@ -1,5 +1,5 @@
 import { useAtomValue } from "jotai";
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 import { CategoryScoreList } from "@/components/question/CategoryScoreList";
 import { GuardedButton } from "@/components/question/GuardedButton";
 import { ScoreHeader } from "@/components/question/ScoreHeader";
@@ -10,6 +10,7 @@ import { Button } from "@/components/ui/button";
 import { Screen } from "@/components/ui/screen";
 import { Section } from "@/components/ui/section";
 import { ListSurface } from "@/components/ui/surface";
+import { useRulePanel } from "@/hooks/useRulePanel";
 import { useStartSession } from "@/hooks/useStartSession";
 import { sessionSummaryAtom } from "@/lib/store/session";
 import { getFlaggedCards } from "@/lib/study/session";
@@ -20,7 +21,7 @@ import type { ScreenProps } from "@/navigation/routes";
 export function SummaryScreen({ navigation }: ScreenProps<"Summary">): ReactElement {
   const summary = useAtomValue(sessionSummaryAtom);
   const startSession = useStartSession();
-  const [openCitation, setOpenCitation] = useState<string | null>(null);
+  const { openRule, rulePanelProps } = useRulePanel();
   const scores = scoreAnswers(summary.session.answers);
   const flaggedCards = getFlaggedCards(summary.session);
   return (
@@ -43,16 +44,13 @@ export function SummaryScreen({ navigation }: ScreenProps<"Summary">): ReactElem
         <Section title="Rules to read">
           <ListSurface>
             {flaggedCards.map(({ ruleId, citation }) => (
-              <RuleRow key={ruleId} onPress={() => setOpenCitation(citation)} ruleId={ruleId} />
+              <RuleRow key={ruleId} onPress={() => openRule(citation)} ruleId={ruleId} />
             ))}
           </ListSurface>
         </Section>
       )}
       <CategoryScoreList scores={scores} />
-      <RulePanel
-        onClose={() => setOpenCitation(null)}
-        request={openCitation ? { citation: openCitation } : null}
-      />
+      <RulePanel {...rulePanelProps} />
     </Screen>
   );
 }

@@ -43,8 +43,6 @@ export function VesselsScreen(): ReactElement {
             <Button label="Show all vessels" onPress={() => setQuery("")} variant="secondary" />
           </EmptyState>
         }
-        // A new list for each query starts at its first result.
-        key={deferredQuery}
         sections={sections}
       />
     </Screen>

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
-import { AccessibilityInfo } from "react-native";
+import { AccessibilityInfo, Platform } from "react-native";
 import { CARDS, getCard } from "@/content/cards";
 import { createSettings } from "../support/factories";
 import { advanceTime, launchApp, pressButton, pressText, renderApp } from "../support/render-app";
@@ -69,9 +69,11 @@ describe("answering", () => {
   it("announces the verdict to a screen reader", async () => {
     await startSession();
     await answerCard(true);
-    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
-      expect.stringMatching(/^Right\. The answer is: /)
-    );
+    const announce =
+      Platform.OS === "ios"
+        ? AccessibilityInfo.announceForAccessibilityWithOptions
+        : AccessibilityInfo.announceForAccessibility;
+    expect(announce.mock.lastCall[0]).toMatch(/^Right\. The answer is: /);
   });
 
   it("compares the chosen vessel with the right one after a miss", async () => {

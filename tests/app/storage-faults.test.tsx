@@ -8,7 +8,7 @@ import { SAMPLE_DATA } from "../support/sample-data";
 import { answerCard } from "../support/session";
 
 const WRITE_FAILURE = "Couldn’t save your progress";
-const DAMAGE_NOTICE = "Some saved data was damaged";
+const CORRUPTION_NOTICE = "Some saved data was damaged";
 const DATA = {
   settings: createSettings(),
   cardProgress: SAMPLE_DATA.cardProgress,
@@ -114,7 +114,7 @@ describe("corrupt data", () => {
   it("opens onboarding with the notice", async () => {
     await launchWithCorruptRecord("sessions");
 
-    expect(screen.getByText(DAMAGE_NOTICE)).toBeOnTheScreen();
+    expect(screen.getByText(CORRUPTION_NOTICE)).toBeOnTheScreen();
     expect(screen.getByText("Royal Yachting Association")).toBeOnTheScreen();
   });
 
@@ -141,7 +141,7 @@ describe("corrupt data", () => {
   it("offers no restore when the card progress is corrupt", async () => {
     await launchWithCorruptRecord("cardProgress");
 
-    expect(screen.getByText(DAMAGE_NOTICE)).toBeOnTheScreen();
+    expect(screen.getByText(CORRUPTION_NOTICE)).toBeOnTheScreen();
     expect(screen.queryByText("Restore progress")).toBeNull();
   });
 });

@@ -8,24 +8,31 @@ import { Text } from "@/components/ui/text";
 export function LeaveExamSheet({ isEnabled }: { isEnabled: boolean }): ReactElement {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
-  usePreventRemove(isEnabled, ({ data }) => setBlockedAction(data.action));
-  const closeSheet = (): void => setBlockedAction(null);
-  const leaveExam = (): void => {
-    closeSheet();
+  const [isOpen, setIsOpen] = useState(false);
+  usePreventRemove(isEnabled, ({ data }) => {
+    setBlockedAction(data.action);
+    setIsOpen(true);
+  });
+  const stayInExam = (): void => {
+    setBlockedAction(null);
+    setIsOpen(false);
+  };
+  // iOS can freeze when a screen is removed while it presents a Modal, so the action waits.
+  const dispatchBlockedAction = (): void => {
     if (blockedAction) {
       navigation.dispatch(blockedAction);
     }
   };
   return (
-    <Sheet isOpen={blockedAction !== null} onClose={closeSheet}>
+    <Sheet isOpen={isOpen} onClose={stayInExam} onDismissed={dispatchBlockedAction}>
       <Text role="heading" variant="heading">
         Leave the exam?
       </Text>
       <Text className="pb-2" tone="muted-foreground">
         Your answers so far will not be marked or saved.
       </Text>
-      <Button label="Leave exam" onPress={leaveExam} variant="destructive" />
-      <Button label="Keep going" onPress={closeSheet} variant="secondary" />
+      <Button label="Leave exam" onPress={() => setIsOpen(false)} variant="destructive" />
+      <Button label="Keep going" onPress={stayInExam} variant="secondary" />
     </Sheet>
   );
 }

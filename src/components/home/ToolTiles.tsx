@@ -17,7 +17,7 @@ const TOOLS = [
   { routeName: "ExamSetup", label: "Mock exam", icon: Timer },
 ] as const;
 
-/** The window width below which four labels do not fit in a row. */
+/** Below this window width, divided by the font scale, four labels do not fit in a row. */
 const SINGLE_ROW_MIN_WIDTH = 370;
 
 export function ToolTiles(): ReactElement {

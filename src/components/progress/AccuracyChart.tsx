@@ -20,7 +20,7 @@ const MAX_FONT_SCALE = 2;
 const ROUNDED_CORNERS = { topLeft: 4, topRight: 4, bottomLeft: 4, bottomRight: 4 };
 const SERIES_KEYS = ["track", "strong", "weak"] as const;
 
-function Bars({ scores }: { scores: readonly CategoryScore[] }): ReactElement {
+function AccuracyBars({ scores }: { scores: readonly CategoryScore[] }): ReactElement {
   const colors = {
     track: useColorToken("muted"),
     strong: useColorToken("primary"),
@@ -76,7 +76,7 @@ function LabelColumn({ labels, className }: { labels: string[]; className: strin
   );
 }
 
-/** Horizontal bars, which leave room for fifteen labels on the narrowest phone. */
+/** Horizontal bars, which leave room for every category label on the narrowest phone. */
 export function AccuracyChart({ scores }: { scores: readonly CategoryScore[] }): ReactElement {
   const { formatText } = useTerms();
   const rowHeight = ROW_HEIGHT * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
@@ -108,7 +108,7 @@ export function AccuracyChart({ scores }: { scores: readonly CategoryScore[] }):
             labels={reportedScores.map(({ categoryId }) => CATEGORIES_BY_ID[categoryId].shortName)}
           />
           <View className="pointer-events-none flex-1">
-            <Bars scores={reportedScores} />
+            <AccuracyBars scores={reportedScores} />
           </View>
           <LabelColumn className="items-end" labels={reportedScores.map(formatAccuracy)} />
         </View>

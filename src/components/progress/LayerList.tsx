@@ -22,7 +22,7 @@ const LAYER_ICONS: Readonly<Record<Layer, LucideIcon>> = {
   4: Compass,
 };
 
-/** The window width below which the longest name and its count do not fit on one line. */
+/** Below this window width, divided by the font scale, the count moves under the name. */
 const SINGLE_LINE_MIN_WIDTH = 370;
 
 interface LayerRowProps {

@@ -23,7 +23,7 @@ const TEXTS = {
   },
 };
 
-/** Stands in for the matches before anything is entered, and when nothing matches. */
+/** Replaces the list of matches before anything is entered, and when nothing matches. */
 export function IdentifyHint({ entry }: { entry: ObservationEntry }): ReactElement {
   const texts = TEXTS[entry.observation.timeOfDay];
   if (entry.entryCount === 0) {

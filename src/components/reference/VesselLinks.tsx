@@ -1,5 +1,5 @@
 import Copy from "lucide-react-native/icons/copy";
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 import { RulePanel } from "@/components/rules/RulePanel";
 import { RuleRow } from "@/components/rules/RuleRow";
 import { IconTile } from "@/components/ui/icon-tile";
@@ -7,6 +7,7 @@ import { ListRow } from "@/components/ui/list-row";
 import { ListSurface } from "@/components/ui/surface";
 import { getConfiguration } from "@/content/configurations";
 import { getRuleId } from "@/content/rules/citations";
+import { useRulePanel } from "@/hooks/useRulePanel";
 import { findLookAlikeScenes } from "@/lib/colregs/look-alikes";
 import type { VesselScene } from "@/lib/colregs/types";
 import { formatCount } from "@/lib/terms/format-count";
@@ -18,7 +19,7 @@ interface VesselLinksProps {
 
 /** The rows that open a vessel's rule and her look-alikes. */
 export function VesselLinks({ scene, onOpenLookAlikes }: VesselLinksProps): ReactElement {
-  const [isRuleOpen, setIsRuleOpen] = useState(false);
+  const { openRule, rulePanelProps } = useRulePanel();
   const { citation } = getConfiguration(scene.configurationId);
   const lookAlikeCount = findLookAlikeScenes(scene).length;
   const countText = lookAlikeCount > 0 ? formatCount(lookAlikeCount, "other vessel") : "None";
@@ -27,7 +28,7 @@ export function VesselLinks({ scene, onOpenLookAlikes }: VesselLinksProps): Reac
       <ListSurface>
         <RuleRow
           citation={citation}
-          onPress={() => setIsRuleOpen(true)}
+          onPress={() => openRule(citation)}
           ruleId={getRuleId(citation)}
         />
         <ListRow
@@ -37,7 +38,7 @@ export function VesselLinks({ scene, onOpenLookAlikes }: VesselLinksProps): Reac
           title="Look-alikes"
         />
       </ListSurface>
-      <RulePanel onClose={() => setIsRuleOpen(false)} request={isRuleOpen ? { citation } : null} />
+      <RulePanel {...rulePanelProps} />
     </>
   );
 }

@@ -1,5 +1,5 @@
 import { cx } from "class-variance-authority";
-import { memo, type ReactElement } from "react";
+import { memo, type ReactElement, useEffect, useRef } from "react";
 import { SectionList, View } from "react-native";
 import { SceneThumbnail } from "@/components/artwork/SceneThumbnail";
 import { ListRow } from "@/components/ui/list-row";
@@ -57,6 +57,13 @@ interface VesselListProps {
 /** A virtualized list of vessels in titled sections; each row opens the viewer. */
 export function VesselList({ sections, header, emptyState }: VesselListProps): ReactElement {
   const { formatText } = useTerms();
+  const listRef = useRef<SectionList<VesselListItem, VesselListSection>>(null);
+  // New results start at the top. A remount would lose the keyboard inset on iOS.
+  useEffect(() => {
+    if (sections.length > 0) {
+      listRef.current?.getScrollResponder()?.scrollTo({ y: 0, animated: false });
+    }
+  }, [sections]);
   return (
     <SectionList
       automaticallyAdjustKeyboardInsets
@@ -68,6 +75,7 @@ export function VesselList({ sections, header, emptyState }: VesselListProps): R
       ListEmptyComponent={emptyState}
       ListHeaderComponent={header}
       maxToRenderPerBatch={4}
+      ref={listRef}
       renderItem={({ item, index, section }) => (
         <VesselRow {...item} isFirst={index === 0} isLast={index === section.data.length - 1} />
       )}

@@ -32,7 +32,7 @@ const REASON_TEXTS: Readonly<Record<RulePanelReason, string>> = {
 /** The header does not scroll, so its text is capped to leave room for the rule. */
 const HEADER_MAX_FONT_SCALE = 1.3;
 
-export interface RulePanelRequest {
+interface RulePanelRequest {
   citation: string;
   reason?: RulePanelReason;
 }

@@ -9,13 +9,13 @@ import { useTerms } from "@/hooks/useTerms";
 import { playSelectionHaptic } from "@/lib/haptics";
 import { useSetLightLabels, useSettings } from "@/lib/store/settings";
 
-const THUMB_TRAVEL = 20;
+const THUMB_TRAVEL_POINTS = 20;
 const TIMING_CONFIG = { duration: 150 };
 
 /** Decorative: the row is the control, which gives it a touch target of at least 44 points. */
 function SwitchIndicator({ isOn }: { isOn: boolean }): ReactElement {
   const thumbStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: withTiming(isOn ? THUMB_TRAVEL : 0, TIMING_CONFIG) }],
+    transform: [{ translateX: withTiming(isOn ? THUMB_TRAVEL_POINTS : 0, TIMING_CONFIG) }],
   }));
   return (
     <View

@@ -14,7 +14,7 @@ import { useSetCardsPerSession, useSettings } from "@/lib/store/settings";
 
 const STEP_CARD_COUNT = 5;
 /** Below this window width, divided by the font scale, the stepper moves under the title. */
-const MIN_INLINE_WIDTH = 320;
+const INLINE_STEPPER_MIN_WIDTH = 320;
 
 function SessionSizeStepper(): ReactElement {
   const { cardsPerSession } = useSettings();
@@ -52,7 +52,7 @@ function SessionSizeStepper(): ReactElement {
 }
 
 export function SessionSizeRow(): ReactElement {
-  const isInline = !useIsCompact(MIN_INLINE_WIDTH);
+  const isInline = !useIsCompact(INLINE_STEPPER_MIN_WIDTH);
   return (
     <View>
       <ListRow

@@ -27,7 +27,7 @@ const TIERS = [
   { name: "Large", icon: Sailboat },
 ];
 /** Below this window width, divided by the font scale, the tiers stack. */
-const MIN_ROW_WIDTH = 300;
+const SINGLE_ROW_MIN_WIDTH = 300;
 
 export function TipJar(): ReactElement {
   const { tipProductIds } = useAtomValue(servicesAtom).config;
@@ -36,7 +36,7 @@ export function TipJar(): ReactElement {
   const tipCount = useAtomValue(tipsAtom).length;
   const loadProducts = useSetAtom(loadTipProductsAtom);
   const purchaseTip = useSetAtom(purchaseTipAtom);
-  const isRow = !useIsCompact(MIN_ROW_WIDTH);
+  const isRow = !useIsCompact(SINGLE_ROW_MIN_WIDTH);
 
   useFocusEffect(
     useCallback(() => {

@@ -9,15 +9,15 @@ import { Surface } from "@/components/ui/surface";
 import { Text } from "@/components/ui/text";
 import { recoveryStateAtom, restoreBackupAtom } from "@/lib/store/recovery";
 
-const DAMAGE_TITLE = "Some saved data was damaged";
+const CORRUPTION_TITLE = "Some saved data was damaged";
 
 const NOTICES = {
   restorable: {
-    title: DAMAGE_TITLE,
+    title: CORRUPTION_TITLE,
     message: "Your card progress is intact. Restore it, or pick a course to start afresh.",
   },
   unrestorable: {
-    title: DAMAGE_TITLE,
+    title: CORRUPTION_TITLE,
     message: "Your card progress couldn’t be recovered. Sorry. Pick a course to start afresh.",
   },
   restored: { title: "Progress restored", message: "Pick your course again to carry on." },

@@ -30,7 +30,9 @@ export function StoreEffects(): null {
 
   useEffect(() => {
     resumeOpenPurchase();
-    return billing.subscribeToLateTransactions((item) => settleLateTransactions([item]));
+    return billing.subscribeToLateTransactions((transaction) =>
+      settleLateTransactions([transaction])
+    );
   }, [billing, resumeOpenPurchase, settleLateTransactions]);
 
   return null;

@@ -1,7 +1,9 @@
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import Info from "lucide-react-native/icons/info";
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
+import { Platform } from "react-native";
+import { FullWindowOverlay } from "react-native-screens";
 import { Toaster } from "sonner-native";
 import { Icon } from "@/components/ui/icon";
 import { useColorToken } from "@/hooks/useColorToken";
@@ -14,6 +16,17 @@ const ICONS = {
   error: <Icon icon={CircleAlert} tone="destructive" />,
 };
 
+/** Raises toasts above a sheet on iOS. The default overlay would confine VoiceOver to the toast. */
+function ToastOverlay({ children }: { children: ReactNode }): ReactNode {
+  return Platform.OS === "ios" ? (
+    <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>
+      {children}
+    </FullWindowOverlay>
+  ) : (
+    children
+  );
+}
+
 export function ThemedToaster(): ReactElement {
   const backgroundColor = useColorToken("raised");
   const borderColor = useColorToken("border");
@@ -23,6 +36,7 @@ export function ThemedToaster(): ReactElement {
       duration={DURATION_MS}
       icons={ICONS}
       maxFontSizeMultiplier={2}
+      ToasterOverlayWrapper={ToastOverlay}
       toastOptions={{
         style: { backgroundColor, borderColor, borderWidth: 1, borderRadius: 14 },
         toastContentStyle: { gap: 12 },

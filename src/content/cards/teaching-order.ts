@@ -43,6 +43,11 @@ export function sortForTeaching(cards: readonly Card[]): Card[] {
     };
   });
   return rankedCards
-    .sort((a, b) => a.card.layer - b.card.layer || a.deckRank - b.deckRank || a.rank - b.rank)
+    .sort(
+      (left, right) =>
+        left.card.layer - right.card.layer ||
+        left.deckRank - right.deckRank ||
+        left.rank - right.rank
+    )
     .map(({ card }) => card);
 }

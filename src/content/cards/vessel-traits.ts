@@ -4,9 +4,9 @@ import type { VesselKind } from "./vessel-kinds";
 export type Motion = "underway" | "making-way" | "stopped" | "at-anchor" | "aground";
 
 /** "small" is under 50 m and "large" is 50 m or more; "any" is a display used at both sizes. */
-export type Size = "small" | "large" | "any";
+export type VesselSize = "small" | "large" | "any";
 
-export type VesselTraits = readonly [kind: VesselKind, motion: Motion, size: Size];
+export type VesselTraits = readonly [kind: VesselKind, motion: Motion, size: VesselSize];
 
 /** Options select configurations by these traits. The order is CONFIGURATION_IDS_BY_FREQUENCY. */
 export const TRAITS_BY_CONFIGURATION_ID = {

@@ -38,13 +38,13 @@ export const DEFINITIONS_RULE: Rule = {
     {
       label: "(f)",
       heading: "Not under command",
-      text: "Something exceptional has left her unable to {manoeuvre} as the Rules require, so she cannot keep out of another vessel's way.",
+      text: "Something exceptional has left her unable to {manoeuvre} as the Rules require, so she cannot keep out of another vessel’s way.",
       exampleIds: ["not-under-command-making-way"],
     },
     {
       label: "(g)",
       heading: "Restricted in ability to {manoeuvre}",
-      text: "Her work limits how she can {manoeuvre} under the Rules, so she cannot keep out of another vessel's way. The term shall cover at least a vessel that is:",
+      text: "Her work limits how she can {manoeuvre} under the Rules, so she cannot keep out of another vessel’s way. The term shall cover at least a vessel that is:",
       exampleIds: [
         "restricted-under-50m-making-way",
         "dredging-stopped-obstruction-port",

@@ -18,7 +18,7 @@ export const RULES: readonly Rule[] = [
 export function getRule(ruleId: string): Rule {
   const rule = RULES.find(({ id }) => id === ruleId);
   if (!rule) {
-    throw new Error(`No rule has ruleId "${ruleId}".`);
+    throw new Error(`Unknown ruleId "${ruleId}"`);
   }
   return rule;
 }

@@ -1,7 +1,6 @@
 import type { TimeOfDay } from "@/lib/colregs/types";
 
-/** Every text in a rule is a template with term placeholders. */
-export interface Subparagraph {
+interface Subparagraph {
   /** The official number, such as "(ii)"; empty for an item of an unnumbered list. */
   label: string;
   text: string;
@@ -15,11 +14,12 @@ export interface Paragraph {
   subparagraphs?: readonly Subparagraph[];
   /** Configurations that illustrate the paragraph although they cite another. */
   exampleIds?: readonly string[];
-  /** The view of its illustrations, where the usual one (night, starboard bow) misses the point. */
+  /** With bearingDegrees, overrides the default view of its illustrations (night, starboard bow). */
   timeOfDay?: TimeOfDay;
   bearingDegrees?: number;
 }
 
+/** Every text in a rule is a template with term placeholders. */
 export interface Rule {
   id: string;
   /** The citation of the whole rule: "27" or "Annex II". */

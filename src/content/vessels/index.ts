@@ -30,7 +30,7 @@ const VESSELS_BY_ID = new Map(VESSELS.map((vessel) => [vessel.configurationId, v
 export function getVessel(configurationId: string): Vessel {
   const vessel = VESSELS_BY_ID.get(configurationId);
   if (!vessel) {
-    throw new Error(`No vessel has configurationId "${configurationId}".`);
+    throw new Error(`Unknown configurationId "${configurationId}"`);
   }
   return vessel;
 }

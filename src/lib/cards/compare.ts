@@ -5,14 +5,14 @@ import {
   getOptionFilter,
   getVesselTraits,
   listMatchingConfigurationIds,
-  namesConfiguration,
+  matchesOwnKind,
 } from "./vessel-filter";
 
 function isMoving(motion: Motion): boolean {
   return motion === "making-way" || motion === "underway";
 }
 
-/** Ranks a candidate by how little changes between the pictures, apart from what the option says. */
+/** Scores higher for, in order of weight: the kind of `scene`, not at anchor, its motion, its size. */
 function scoreCandidate(configurationId: string, filter: VesselFilter, scene: VesselScene): number {
   const [kind, motion, size] = getVesselTraits(configurationId);
   const [sceneKind, sceneMotion, sceneSize] = getVesselTraits(scene.configurationId);
@@ -36,7 +36,7 @@ export function getComparisonScene(scene: Scene, termKey: string): VesselScene |
   }
   const getScore = (candidateId: string): number => scoreCandidate(candidateId, filter, scene);
   const [configurationId] = listMatchingConfigurationIds(filter)
-    .filter((candidateId) => namesConfiguration(candidateId, filter))
+    .filter((candidateId) => matchesOwnKind(candidateId, filter))
     .sort((left, right) => getScore(right) - getScore(left));
   const { timeOfDay, bearingDegrees } = scene;
   return configurationId ? { kind: "vessel", configurationId, timeOfDay, bearingDegrees } : null;

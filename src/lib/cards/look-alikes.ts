@@ -9,7 +9,7 @@ import {
   getOptionFilter,
   getVesselTraits,
   listMatchingConfigurationIds,
-  namesConfiguration,
+  matchesOwnKind,
 } from "./vessel-filter";
 
 const MAX_NAME_COUNT = 4;
@@ -54,7 +54,7 @@ export function getCouldAlsoBe(card: Card, scene: Scene): string[] {
     findLookAlikeScenes(scene).map((lookAlike) => [lookAlike.configurationId, lookAlike])
   );
   const names = listMatchingConfigurationIds(premise)
-    .filter((configurationId) => !namesConfiguration(configurationId, answerFilter))
+    .filter((configurationId) => !matchesOwnKind(configurationId, answerFilter))
     .flatMap((configurationId) => lookAlikesById.get(configurationId) ?? [])
     .map((lookAlike) => getLookAlikeName(lookAlike, scene));
   const ownName = getLookAlikeName(scene, scene);

@@ -4,6 +4,7 @@ import { getConfiguration } from "@/content/configurations";
 import type { Card } from "@/content/types";
 import { isLegibleBearing } from "@/lib/colregs/legibility";
 import type { Scene, VesselScene } from "@/lib/colregs/types";
+import { normalizeBearing } from "@/lib/colregs/visibility";
 import { shuffleItems } from "@/lib/study/random";
 import type { RandomSource } from "@/lib/study/types";
 
@@ -15,7 +16,7 @@ function listViewBearings(picture: VesselPicture): number[] {
 
 function createScene(picture: VesselPicture, signedBearingDegrees: number): VesselScene {
   const { configurationId, timeOfDay, isSignalOnly } = picture;
-  const bearingDegrees = (signedBearingDegrees + 360) % 360;
+  const bearingDegrees = normalizeBearing(signedBearingDegrees);
   return { kind: "vessel", configurationId, timeOfDay, bearingDegrees, isSignalOnly };
 }
 

@@ -32,13 +32,14 @@ export function matchesFilter(configurationId: string, filter: VesselFilter): bo
 }
 
 /** Whether the filter matches by the configuration's own kind, not only by a parent kind. */
-export function namesConfiguration(configurationId: string, filter: VesselFilter): boolean {
+export function matchesOwnKind(configurationId: string, filter: VesselFilter): boolean {
   return (
     matchesFilter(configurationId, filter) &&
     (!filter.kinds || filter.kinds.includes(getVesselTraits(configurationId)[0]))
   );
 }
 
+/** Returns the most common vessel first. */
 export function listMatchingConfigurationIds(filter: VesselFilter): string[] {
   return CONFIGURATION_IDS_BY_FREQUENCY.filter((configurationId) =>
     matchesFilter(configurationId, filter)

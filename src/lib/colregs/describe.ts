@@ -14,12 +14,12 @@ const ARC_EXTENTS: Readonly<Record<LightArc, string>> = {
 };
 
 /** Stacks that span less than this width read as one vertical line. */
-const MINIMUM_SPAN_METERS = 0.25;
+const MIN_SPAN_METERS = 0.25;
 
 function getHorizontalPosition(offsetMeters: number, allOffsetsMeters: number[]): string {
   const leftMeters = Math.min(...allOffsetsMeters);
   const spanMeters = Math.max(...allOffsetsMeters) - leftMeters;
-  if (spanMeters < MINIMUM_SPAN_METERS) {
+  if (spanMeters < MIN_SPAN_METERS) {
     return "";
   }
   const fraction = (offsetMeters - leftMeters) / spanMeters;

@@ -53,18 +53,18 @@ function findBestMatch(
   configurationId: string,
   timeOfDay: TimeOfDay
 ): IdentifyMatch | null {
-  let best: IdentifyMatch | null = null;
+  let bestMatch: IdentifyMatch | null = null;
   for (const [sector, bearingDegrees] of SECTOR_BEARINGS) {
     const visibleStacks = stacks.filter((stack) => isArcVisible(stack.arc, bearingDegrees));
     const missingCount = getMissingCount(names, visibleStacks);
-    if (best && missingCount === best.missingCount) {
-      best.sectors.push(sector);
-    } else if (missingCount !== null && (!best || missingCount < best.missingCount)) {
+    if (bestMatch && missingCount === bestMatch.missingCount) {
+      bestMatch.sectors.push(sector);
+    } else if (missingCount !== null && (!bestMatch || missingCount < bestMatch.missingCount)) {
       const scene: VesselScene = { kind: "vessel", configurationId, timeOfDay, bearingDegrees };
-      best = { scene, sectors: [sector], missingCount };
+      bestMatch = { scene, sectors: [sector], missingCount };
     }
   }
-  return best;
+  return bestMatch;
 }
 
 /**

@@ -5,7 +5,7 @@ import { VESSELS } from "@/content/vessels";
 import { BOW_BEARING_DEGREES } from "@/lib/colregs/identify";
 import type { TimeOfDay, VesselScene } from "@/lib/colregs/types";
 
-/** Returns the scene that stands for a vessel in a list. */
+/** The defaults give the scene of a thumbnail: at night, from the starboard bow. */
 export function getVesselScene(
   configurationId: string,
   timeOfDay: TimeOfDay = "night",

@@ -10,7 +10,7 @@ import { formatCount } from "@/lib/terms/format-count";
 import { capitalizeText } from "@/lib/terms/letter-case";
 
 /** One line of a vessel's legend: a signal, or several lights or shapes with the same name. */
-export interface LegendEntry<Item> {
+interface LegendEntry<Item> {
   /** A template with term placeholders. */
   name: string;
   stack: readonly [Item, ...Item[]];

@@ -10,7 +10,7 @@ const METERS_PATTERN = /(\d)met(?:re|er)s?/g;
 const DIGIT_PATTERN = /\d/;
 
 /** A shorter part of a query, such as the "to" of "tow", would match by accident. */
-const MINIMUM_PART_LENGTH = 3;
+const MIN_PART_LENGTH = 3;
 
 /** Every vessel can be called one of these, so a query may contain them. */
 const COMMON_KEYWORDS = ["vessels", "lights"];
@@ -41,7 +41,7 @@ function buildSearchTerms({ configurationId, name }: Vessel): string[] {
 
 let searchTermsByVessel: Map<Vessel, string[]> | undefined;
 
-function getCommonLength(query: string, startIndex: number, term: string): number {
+function getCommonPrefixLength(query: string, startIndex: number, term: string): number {
   let length = 0;
   while (length < term.length && term[length] === query[startIndex + length]) {
     length += 1;
@@ -58,9 +58,9 @@ function matchesTerms(query: string, terms: readonly string[]): boolean {
   // Iterating a Set visits the indexes that are added on the way.
   const partStartIndexes = new Set([0]);
   for (const startIndex of partStartIndexes) {
-    const shortestLength = DIGIT_PATTERN.test(query.charAt(startIndex)) ? 2 : MINIMUM_PART_LENGTH;
+    const shortestLength = DIGIT_PATTERN.test(query.charAt(startIndex)) ? 2 : MIN_PART_LENGTH;
     for (const term of terms) {
-      const commonLength = getCommonLength(query, startIndex, term);
+      const commonLength = getCommonPrefixLength(query, startIndex, term);
       if (startIndex + commonLength === query.length) {
         return true;
       }

@@ -11,7 +11,7 @@ type DecodeResult<Value> =
   | { status: "valid"; value: Value }
   | { status: "invalid" | "newer-version" };
 
-export interface DecodedRecords {
+interface DecodedRecords {
   validRecords: Partial<StoredData>;
   invalidNames: RecordName[];
   hasNewerVersion: boolean;

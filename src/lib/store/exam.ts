@@ -13,7 +13,7 @@ export interface ExamAnswer extends Question {
   isCorrect: boolean;
 }
 
-export interface ActiveExam {
+interface ActiveExam {
   scope: ExamScope;
   startedAt: Date;
   questionCount: number;
@@ -23,7 +23,7 @@ export interface ActiveExam {
   answers: readonly ExamAnswer[];
 }
 
-export interface ExamReport {
+interface ExamReport {
   result: ExamResult;
   answers: readonly ExamAnswer[];
 }

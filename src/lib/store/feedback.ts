@@ -4,7 +4,7 @@ import type { AppConfig, Mail } from "@/services/types";
 import { servicesAtom } from "./services";
 
 /** RFC 6068: every reserved character is percent-encoded, except the address's "@". */
-export function createFeedbackUrl({ feedbackAddress, version }: AppConfig): string {
+function createFeedbackUrl({ feedbackAddress, version }: AppConfig): string {
   const recipient = (feedbackAddress ?? "").split("@").map(encodeURIComponent).join("@");
   return `mailto:${recipient}?subject=${encodeURIComponent(`Masthead ${version} feedback`)}`;
 }

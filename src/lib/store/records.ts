@@ -10,7 +10,7 @@ import { type LoadResult, loadStoredData } from "@/lib/storage/load";
 import type { StoredData } from "@/lib/storage/types";
 import { servicesAtom, writeQueueAtom } from "./services";
 
-export type LoadStatus = "loading" | LoadResult["status"];
+type LoadStatus = "loading" | LoadResult["status"];
 
 const loadResultAtom = atom<LoadResult | null>(null);
 const storedDataAtom = atom<StoredData>(createEmptyData(new Date(0)));
@@ -45,7 +45,7 @@ export const loadRecordsAtom = atom(null, async (get, set): Promise<LoadStatus> 
   return get(loadStatusAtom);
 });
 
-function keepLatest<Item>(items: readonly Item[], maxCount: number): readonly Item[] {
+function keepLatestItems<Item>(items: readonly Item[], maxCount: number): readonly Item[] {
   return items.length > maxCount ? items.slice(-maxCount) : items;
 }
 
@@ -53,8 +53,8 @@ function keepLatest<Item>(items: readonly Item[], maxCount: number): readonly It
 export const saveRecordsAtom = atom(null, (get, set, changes: Partial<StoredData>): void => {
   const previousData = get(storedDataAtom);
   const data = { ...previousData, ...changes };
-  data.sessions = keepLatest(data.sessions, MAX_SESSION_COUNT);
-  data.examResults = keepLatest(data.examResults, MAX_EXAM_RESULT_COUNT);
+  data.sessions = keepLatestItems(data.sessions, MAX_SESSION_COUNT);
+  data.examResults = keepLatestItems(data.examResults, MAX_EXAM_RESULT_COUNT);
   set(storedDataAtom, data);
 
   for (const name of RECORD_NAMES) {

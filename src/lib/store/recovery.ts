@@ -1,7 +1,7 @@
 import { atom } from "jotai";
 import { backupRecordsAtom, saveRecordsAtom } from "./records";
 
-export type RecoveryState = "none" | "restorable" | "unrestorable" | "restored";
+type RecoveryState = "none" | "restorable" | "unrestorable" | "restored";
 
 const hasRestoredAtom = atom(false);
 

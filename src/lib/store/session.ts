@@ -20,7 +20,7 @@ import { todayAtom } from "./today";
 
 export type SessionKind = "due" | "ahead";
 
-export interface ActiveSession {
+interface ActiveSession {
   id: string;
   session: Session;
   question: Question;

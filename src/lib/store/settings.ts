@@ -3,7 +3,7 @@ import { CARDS } from "@/content/cards";
 import { MAX_CARDS_PER_SESSION, MIN_CARDS_PER_SESSION } from "@/lib/storage/defaults";
 import type { Settings } from "@/lib/storage/types";
 import { toLocalDate } from "@/lib/study/local-date";
-import { createCardProgress } from "@/lib/study/scheduling";
+import { createInitialProgress } from "@/lib/study/scheduling";
 import { cardProgressAtom, saveRecordsAtom, settingsAtom } from "./records";
 import { servicesAtom } from "./services";
 
@@ -17,9 +17,7 @@ export const selectCertificationAtom = atom(
   (get, set, association: string, level: string): void => {
     if (get(settingsAtom).association === null) {
       const today = toLocalDate(get(servicesAtom).clock.now());
-      const newRows = Object.fromEntries(
-        CARDS.map(({ id }) => [id, createCardProgress(id, today)])
-      );
+      const newRows = createInitialProgress(CARDS, today);
       set(saveRecordsAtom, { cardProgress: { ...newRows, ...get(cardProgressAtom) } });
     }
     set(updateSettingsAtom, { association, level });

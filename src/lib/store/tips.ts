@@ -65,7 +65,9 @@ const settleTransactionAtom = atom(
 export const settleLateTransactionsAtom = atom(
   null,
   async (get, set, transactions: readonly Transaction[]): Promise<void> => {
-    const results = await Promise.all(transactions.map((item) => set(settleTransactionAtom, item)));
+    const results = await Promise.all(
+      transactions.map((transaction) => set(settleTransactionAtom, transaction))
+    );
     const startTime = get(openPurchaseTimeAtom);
     if (startTime === null || get(activeProductIdAtom) !== null || results.includes(false)) {
       return;

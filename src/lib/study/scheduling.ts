@@ -1,5 +1,6 @@
+import type { Card } from "@/content/types";
 import { addCalendarDays } from "./local-date";
-import type { Box, CardProgress, CardState, LocalDate } from "./types";
+import type { Box, CardProgress, CardState, LocalDate, ProgressByCardId } from "./types";
 
 export const MAX_BOX = 5;
 const MIN_MASTERED_BOX = 4;
@@ -20,6 +21,10 @@ export function createCardProgress(cardId: string, today: LocalDate): CardProgre
     state: "new",
     relearningStepsLeft: 0,
   };
+}
+
+export function createInitialProgress(cards: readonly Card[], today: LocalDate): ProgressByCardId {
+  return Object.fromEntries(cards.map(({ id }) => [id, createCardProgress(id, today)]));
 }
 
 /** A card without a progress row is new. */

@@ -9,7 +9,7 @@ const CATEGORY_TRIGGER_MISS_COUNT = 2;
 
 export type RulePanelReason = "second-miss" | "mastered-miss";
 
-export interface SessionAnswer {
+interface SessionAnswer {
   card: Card;
   isCorrect: boolean;
   at: string;
@@ -24,10 +24,11 @@ export interface Session {
   answers: readonly SessionAnswer[];
   /** The unanswered cards in order. The session is finished when none is left. */
   pendingEntries: readonly QueueEntry[];
-  firedPairKeys: readonly string[];
+  /** The confusion pairs whose partner has already been queued in this session. */
+  triggeredPairKeys: readonly string[];
 }
 
-export interface AnswerInput {
+interface AnswerInput {
   session: Session;
   cards: readonly Card[];
   progressByCardId: ProgressByCardId;
@@ -35,7 +36,7 @@ export interface AnswerInput {
   now: Date;
 }
 
-export interface AnswerOutcome {
+interface AnswerOutcome {
   session: Session;
   progressByCardId: ProgressByCardId;
   rulePanelReason: RulePanelReason | null;
@@ -47,7 +48,7 @@ export function createSession(queue: readonly QueueEntry[], maxSize: number, now
     maxSize,
     answers: [],
     pendingEntries: queue,
-    firedPairKeys: [],
+    triggeredPairKeys: [],
   };
 }
 
@@ -60,15 +61,15 @@ function requeueAfterMiss(session: Session, missedCard: Card, cards: readonly Ca
   const slotCount = session.maxSize - session.answers.length;
   const partner = cards.find(({ id }) => id === missedCard.pairId);
   const pairKey = [missedCard.id, missedCard.pairId].sort().join("|");
-  let { pendingEntries, firedPairKeys } = session;
-  if (partner && !firedPairKeys.includes(pairKey)) {
+  let { pendingEntries, triggeredPairKeys } = session;
+  if (partner && !triggeredPairKeys.includes(pairKey)) {
     pendingEntries = insertPartner(pendingEntries, partner, slotCount);
-    firedPairKeys = [...firedPairKeys, pairKey];
+    triggeredPairKeys = [...triggeredPairKeys, pairKey];
   }
   return {
     ...session,
     pendingEntries: insertRetry(pendingEntries, missedCard, slotCount),
-    firedPairKeys,
+    triggeredPairKeys,
   };
 }
 

@@ -1,13 +1,13 @@
 import type { LightArc, LightColor } from "@/lib/colregs/types";
 import type { VesselKind } from "../vessel-kinds";
-import type { Motion, Size } from "../vessel-traits";
+import type { Motion, VesselSize } from "../vessel-traits";
 
 /** Selects the configurations that meet every condition given. */
 export interface VesselFilter {
   kinds?: readonly VesselKind[];
   excludedKinds?: readonly VesselKind[];
   motions?: readonly Motion[];
-  size?: Exclude<Size, "any">;
+  size?: Exclude<VesselSize, "any">;
 }
 
 /** What an option asserts, in a form that the fairness tests can evaluate against a picture. */
