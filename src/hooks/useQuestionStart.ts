@@ -1,5 +1,6 @@
 import { type RefObject, useEffect, useRef } from "react";
-import { AccessibilityInfo, type ScrollView } from "react-native";
+import type { ScrollView } from "react-native";
+import { announceMessage } from "@/lib/announcements";
 import type { Question } from "@/lib/cards/question";
 import { describeScene } from "@/lib/colregs/describe";
 import { useTerms } from "./useTerms";
@@ -10,9 +11,7 @@ export function useQuestionStart(question: Question): RefObject<ScrollView | nul
   const { getTerm } = useTerms();
   useEffect(() => {
     scrollRef.current?.scrollTo({ y: 0, animated: false });
-    AccessibilityInfo.announceForAccessibility(
-      `${describeScene(question.scene)} ${getTerm(question.card.questionKey)}`
-    );
+    announceMessage(`${describeScene(question.scene)} ${getTerm(question.card.questionKey)}`);
   }, [question, getTerm]);
   return scrollRef;
 }

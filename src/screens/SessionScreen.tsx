@@ -1,5 +1,5 @@
 import { useAtomValue, useSetAtom } from "jotai";
-import type { ReactElement } from "react";
+import { type ReactElement, useDeferredValue } from "react";
 import { AnswerOptions } from "@/components/question/AnswerOptions";
 import { GuardedButton } from "@/components/question/GuardedButton";
 import { QuestionArtwork } from "@/components/question/QuestionArtwork";
@@ -18,6 +18,8 @@ export function SessionScreen({ navigation }: ScreenProps<"Session">): ReactElem
   const answerQuestion = useSetAtom(answerQuestionAtom);
   const advanceSession = useSetAtom(advanceSessionAtom);
   const isAnswered = selectedKey !== null;
+  // The options are marked in the first frame after the tap; the rest follows without blocking it.
+  const isRevealed = useDeferredValue(isAnswered) && isAnswered;
   const scrollRef = useQuestionStart(question);
 
   const handleSelect = (optionKey: string): void => {
@@ -31,7 +33,7 @@ export function SessionScreen({ navigation }: ScreenProps<"Session">): ReactElem
 
   return (
     <Screen
-      footer={isAnswered && <GuardedButton label="Next" onPress={handleNext} />}
+      footer={isRevealed && <GuardedButton label="Next" onPress={handleNext} />}
       header={
         <QuestionHeader
           answerCount={session.answers.length}
@@ -43,7 +45,7 @@ export function SessionScreen({ navigation }: ScreenProps<"Session">): ReactElem
       }
       scrollRef={scrollRef}
     >
-      <QuestionArtwork isRevealed={isAnswered} question={question} />
+      <QuestionArtwork isRevealed={isRevealed} question={question} />
       <AnswerOptions
         isRevealed={isAnswered}
         key={questionNumber}
@@ -51,7 +53,7 @@ export function SessionScreen({ navigation }: ScreenProps<"Session">): ReactElem
         question={question}
         selectedKey={selectedKey}
       />
-      {isAnswered && (
+      {isRevealed && (
         <AnswerFeedback
           question={question}
           rulePanelReason={rulePanelReason}

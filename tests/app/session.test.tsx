@@ -1,24 +1,18 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { AccessibilityInfo, Platform } from "react-native";
 import { CARDS, getCard } from "@/content/cards";
-import { createSettings } from "../support/factories";
-import { advanceTime, launchApp, pressButton, pressText, renderApp } from "../support/render-app";
+import { createDueProgress, createSettings } from "../support/factories";
+import { advanceTime, launchApp, pressButton, pressText } from "../support/render-app";
 import {
   answerCard,
   answerCards,
-  createDueProgress,
   getCurrentCard,
   getDefaultTerm,
+  startSession,
 } from "../support/session";
 
 const RESTRICTED_CARD = getCard("ram-signal");
 const UNPAIRED_CARDS = CARDS.filter(({ pairId }) => pairId === null);
-
-async function startSession(data) {
-  const standIns = await renderApp(data);
-  await pressText("Start session");
-  return standIns;
-}
 
 function getOptionLabels() {
   return screen.getAllByTestId("answer-option").map(({ props }) => props.accessibilityLabel);
@@ -56,13 +50,18 @@ describe("answering", () => {
     expect(fetchSpy).not.toHaveBeenCalled();
   });
 
-  it("marks a wrong answer and shows the right term with its explanation", async () => {
+  it("marks the right option and the chosen one after a miss", async () => {
     await startSession();
     const card = await answerCard(false);
     expect(getOptionLabels().sort()).toEqual([
       `Right answer: ${getDefaultTerm(card.answerTermKey)}`,
       `Your answer, wrong: ${getDefaultTerm(card.distractorTermKeys[0])}`,
     ]);
+  });
+
+  it("shows the explanation after a miss", async () => {
+    await startSession();
+    const card = await answerCard(false);
     expect(screen.getByText(`Wrong. ${getDefaultTerm(card.explanationKey)}`)).toBeOnTheScreen();
   });
 

@@ -44,9 +44,16 @@ export function TurnableView({
         }),
     [bearing, isTurnable]
   );
+  // Both states set the same props: React Native does not reset one that is removed.
   const accessibilityProps: ViewProps = isTurnable
     ? { ...adjustableProps, "aria-label": "Vessel" }
-    : { accessible: true, role: "img", "aria-label": description };
+    : {
+        accessible: true,
+        accessibilityRole: "image",
+        accessibilityActions: [],
+        "aria-valuetext": "",
+        "aria-label": description,
+      };
 
   return (
     <GestureDetector gesture={pan} touchAction="pan-y">

@@ -1,12 +1,18 @@
-import { useCallback, useEffect, useRef, useState } from "react";
+import { useEffect, useState } from "react";
 import type { AccessibilityActionEvent, ViewProps } from "react-native";
-import { type SharedValue, useAnimatedReaction } from "react-native-reanimated";
+import {
+  ReduceMotion,
+  type SharedValue,
+  useAnimatedReaction,
+  useSharedValue,
+  withTiming,
+} from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 import { formatBearing, normalizeBearing } from "@/lib/colregs/visibility";
 
 const STEP_DEGREES = 15;
 /** The bearing has to rest this long before React hears of it, so that a drag renders nothing. */
-const SETTLE_MILLISECONDS = 200;
+const SETTLE_CONFIG = { duration: 200, reduceMotion: ReduceMotion.Never };
 const ACTIONS = [{ name: "increment" }, { name: "decrement" }];
 
 /**
@@ -18,22 +24,20 @@ export function useAdjustableBearing(
   describeBearing?: (bearingDegrees: number) => string
 ): ViewProps {
   const [settledDegrees, setSettledDegrees] = useState(() => bearing.get());
-  const timeout = useRef<ReturnType<typeof setTimeout>>(undefined);
-  const scheduleSettle = useCallback((bearingDegrees: number): void => {
-    clearTimeout(timeout.current);
-    timeout.current = setTimeout(() => setSettledDegrees(bearingDegrees), SETTLE_MILLISECONDS);
-  }, []);
+  const trailingDegrees = useSharedValue(settledDegrees);
 
-  useEffect(() => {
-    setSettledDegrees(bearing.get());
-    return () => clearTimeout(timeout.current);
-  }, [bearing]);
+  useEffect(() => setSettledDegrees(bearing.get()), [bearing]);
 
+  // Each change cancels the previous animation, so only the last one finishes.
   useAnimatedReaction(
     () => bearing.value,
     (current, previous) => {
       if (previous !== null && current !== previous) {
-        scheduleOnRN(scheduleSettle, current);
+        trailingDegrees.value = withTiming(current, SETTLE_CONFIG, (isFinished) => {
+          if (isFinished) {
+            scheduleOnRN(setSettledDegrees, current);
+          }
+        });
       }
     }
   );

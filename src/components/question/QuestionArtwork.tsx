@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SceneView } from "@/components/artwork/SceneView";
@@ -18,7 +18,7 @@ interface QuestionArtworkProps {
 }
 
 /** Takes the height that the question and its options leave. */
-export function QuestionArtwork({
+function UnmemoizedQuestionArtwork({
   question: { card, scene },
   isRevealed,
   footerHeight = 0,
@@ -39,3 +39,6 @@ export function QuestionArtwork({
     </View>
   );
 }
+
+/** Memoized, so that selecting an option does not render the artwork. */
+export const QuestionArtwork = memo(UnmemoizedQuestionArtwork);

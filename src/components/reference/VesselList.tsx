@@ -58,12 +58,14 @@ interface VesselListProps {
 export function VesselList({ sections, header, emptyState }: VesselListProps): ReactElement {
   const { formatText } = useTerms();
   const listRef = useRef<SectionList<VesselListItem, VesselListSection>>(null);
-  // New results start at the top. A remount would lose the keyboard inset on iOS.
+  const hasHeader = header !== undefined;
+  // New results start at the top, unless a header there is in use. A remount would lose the
+  // keyboard inset on iOS.
   useEffect(() => {
-    if (sections.length > 0) {
+    if (sections.length > 0 && !hasHeader) {
       listRef.current?.getScrollResponder()?.scrollTo({ y: 0, animated: false });
     }
-  }, [sections]);
+  }, [sections, hasHeader]);
   return (
     <SectionList
       automaticallyAdjustKeyboardInsets

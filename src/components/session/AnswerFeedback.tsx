@@ -1,12 +1,12 @@
 import Columns2 from "lucide-react-native/icons/columns-2";
-import { type ReactElement, useDeferredValue, useState } from "react";
+import { type ReactElement, useDeferredValue, useEffect, useState } from "react";
 import { View } from "react-native";
 import { GuardedButton } from "@/components/question/GuardedButton";
 import { RuleLink } from "@/components/question/RuleLink";
 import { RulePanel } from "@/components/rules/RulePanel";
 import { Text } from "@/components/ui/text";
-import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useTerms } from "@/hooks/useTerms";
+import { announceMessage } from "@/lib/announcements";
 import { getComparisonScene } from "@/lib/cards/compare";
 import { getCouldAlsoBe } from "@/lib/cards/look-alikes";
 import type { Question } from "@/lib/cards/question";
@@ -41,7 +41,8 @@ export function AnswerFeedback({
   const explanation = getTerm(card.explanationKey);
   const lookAlikeNames = getCouldAlsoBe(card, scene).map(formatText);
   const canCompare = !isCorrect && getComparisonScene(scene, selectedKey) !== null;
-  useAnnouncement(`${verdict} The answer is: ${getTerm(card.answerTermKey)}. ${explanation}`);
+  const announcement = `${verdict} The answer is: ${getTerm(card.answerTermKey)}. ${explanation}`;
+  useEffect(() => announceMessage(announcement), [announcement]);
 
   const reason = openSheet === "triggered-rule" ? rulePanelReason : null;
   const isRulePanelOpen = openSheet === "rule" || openSheet === "triggered-rule";

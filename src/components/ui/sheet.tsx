@@ -3,7 +3,14 @@ import BottomSheet, {
   type BottomSheetBackdropProps,
   BottomSheetScrollView,
 } from "@gorhom/bottom-sheet";
-import { type ReactElement, type ReactNode, useEffect, useRef, useState } from "react";
+import {
+  type ReactElement,
+  type ReactNode,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+} from "react";
 import { Modal, StyleSheet, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -12,13 +19,14 @@ import { useDelayedValue } from "@/hooks/useDelayedValue";
 
 const ANIMATION_CONFIG = { duration: 240 };
 const TALL_SNAP_POINTS = ["84%"];
-const CORNER_RADIUS = 24;
 const BOTTOM_PADDING = 12;
 
 interface SheetProps {
   isOpen: boolean;
   /** Called on a swipe down, a press on the backdrop and Android back. */
   onClose: () => void;
+  /** Called once the sheet and its Modal have left the screen. */
+  onDismissed?: () => void;
   /**
    * "content" fits the children, pads them and scrolls them on overflow. "tall" has a fixed
    * height, which the children fill with their own padding and BottomSheetScrollView.
@@ -27,12 +35,12 @@ interface SheetProps {
   children: ReactNode;
 }
 
+// The backdrop, background and handle are hidden from screen readers: every sheet has a close button.
 function Backdrop(props: BottomSheetBackdropProps): ReactElement {
   return (
     <BottomSheetBackdrop
       {...props}
-      accessibilityHint="Closes this panel"
-      accessibilityLabel="Close"
+      accessible={false}
       appearsOnIndex={0}
       disappearsOnIndex={-1}
       opacity={0.65}
@@ -41,11 +49,20 @@ function Backdrop(props: BottomSheetBackdropProps): ReactElement {
   );
 }
 
-function SheetPanel({ isOpen, onClose, size, children }: SheetProps): ReactElement {
+function Background(): ReactElement {
+  return <View className="pointer-events-none absolute inset-0 rounded-t-[24px] bg-surface" />;
+}
+
+function Handle(): ReactElement {
+  return (
+    <View aria-hidden className="items-center py-2.5">
+      <View className="h-1 w-9 rounded-full bg-muted-foreground/40" />
+    </View>
+  );
+}
+
+function SheetPanel({ isOpen, onClose, onDismissed, size, children }: SheetProps): ReactElement {
   const insets = useSafeAreaInsets();
-  const backgroundColor = useColorToken("surface");
-  const borderColor = useColorToken("border");
-  const handleColor = useColorToken("muted-foreground");
   const sheetRef = useRef<BottomSheet>(null);
   const isTall = size === "tall";
   const paddingBottom = insets.bottom + BOTTOM_PADDING;
@@ -64,27 +81,23 @@ function SheetPanel({ isOpen, onClose, size, children }: SheetProps): ReactEleme
     }
   }, [isOpen]);
 
+  const reportDismissal = useEffectEvent(() => onDismissed?.());
+  useEffect(() => () => reportDismissal(), []);
+
   return (
     <BottomSheet
       accessibilityRole="none"
       accessible={false}
       animationConfigs={ANIMATION_CONFIG}
       backdropComponent={Backdrop}
-      backgroundStyle={{
-        backgroundColor,
-        borderColor,
-        borderTopWidth: 1,
-        borderTopLeftRadius: CORNER_RADIUS,
-        borderTopRightRadius: CORNER_RADIUS,
-        borderBottomLeftRadius: 0,
-        borderBottomRightRadius: 0,
-      }}
+      backgroundComponent={Background}
       // Content panning resets the scroll offset while the sheet opens.
       enableContentPanningGesture={!isTall}
       enableDynamicSizing={!isTall}
       enablePanDownToClose
-      handleIndicatorStyle={{ backgroundColor: handleColor, opacity: 0.4, width: 36 }}
-      onClose={onClose}
+      handleComponent={Handle}
+      // The library also reports the end of a close that `isOpen` started.
+      onClose={isOpen ? onClose : undefined}
       ref={sheetRef}
       snapPoints={isTall ? TALL_SNAP_POINTS : undefined}
       topInset={insets.top}
