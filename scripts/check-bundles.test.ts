@@ -1,7 +1,7 @@
-import { spawnSync } from "node:child_process";
 import { mkdtempSync, rmSync, writeFileSync } from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
+import { runScript } from "../tests/support/run-script";
 
 /** Runs the script on an export in which both platforms share one bundle. */
 function checkExport({ sources = ["/src/App.tsx"], byteCount = 1000 }) {
@@ -14,11 +14,7 @@ function checkExport({ sources = ["/src/App.tsx"], byteCount = 1000 }) {
   );
   writeFile("index.hbc", Buffer.alloc(byteCount));
   writeFile("index.hbc.map", JSON.stringify({ sources }));
-  const result = spawnSync(
-    process.execPath,
-    ["--import", "tsx", "scripts/check-bundles.ts", exportDirectory],
-    { encoding: "utf8" }
-  );
+  const result = runScript("scripts/check-bundles.ts", exportDirectory);
   rmSync(exportDirectory, { recursive: true });
   return result;
 }

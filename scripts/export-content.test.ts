@@ -1,15 +1,11 @@
-import { spawnSync } from "node:child_process";
 import { mkdtempSync, readFileSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
 import { CARDS } from "@/content/cards";
+import { runScript } from "../tests/support/run-script";
 
 function runExport(...commandArguments) {
-  return spawnSync(
-    process.execPath,
-    ["--import", "tsx", "scripts/export-content.ts", ...commandArguments],
-    { encoding: "utf8" }
-  );
+  return runScript("scripts/export-content.ts", ...commandArguments);
 }
 
 it.each([

@@ -26,10 +26,10 @@ jest.mock("expo-modules-core", () => {
 
 const IS_IOS = Platform.OS === "ios";
 const PRODUCT_ID = "tip.small";
-const finishNatively = IS_IOS
+const nativeFinishMock = IS_IOS
   ? mockNativeModule.finishTransaction
   : mockNativeModule.consumePurchaseAndroid;
-const listNatively = IS_IOS
+const nativeListMock = IS_IOS
   ? mockNativeModule.getPendingTransactionsIOS
   : mockNativeModule.getAvailableItems;
 
@@ -63,7 +63,7 @@ function emitError(code) {
 }
 
 /** Starts a purchase; the store calls emitOutcome after requestPurchase has resolved. */
-function purchaseWith(emitOutcome) {
+function purchaseWithOutcome(emitOutcome) {
   mockNativeModule.requestPurchase.mockImplementationOnce(() => {
     setTimeout(emitOutcome, 0);
     return Promise.resolve(null);
@@ -91,7 +91,7 @@ describe("connecting", () => {
     const listener = jest.fn();
     const purchase = createPurchase();
     billing.subscribeToLateTransactions(listener);
-    listNatively.mockResolvedValue([]);
+    nativeListMock.mockResolvedValue([]);
     mockNativeModule.initConnection.mockImplementation(() => {
       emitPurchase(purchase);
       return Promise.resolve(true);
@@ -137,17 +137,17 @@ describe("purchase", () => {
   it("resolves success with a transaction that is not yet finished", async () => {
     const purchase = createPurchase();
 
-    expect(await purchaseWith(() => emitPurchase(purchase))).toEqual({
+    expect(await purchaseWithOutcome(() => emitPurchase(purchase))).toEqual({
       status: "success",
       transaction: { id: purchase.id, productId: PRODUCT_ID, isPending: false },
     });
-    expect(finishNatively).not.toHaveBeenCalled();
+    expect(nativeFinishMock).not.toHaveBeenCalled();
   });
 
   it("resolves pending for a purchase in the pending state", async () => {
     const purchase = createPurchase({ purchaseState: "pending" });
 
-    expect(await purchaseWith(() => emitPurchase(purchase))).toEqual({ status: "pending" });
+    expect(await purchaseWithOutcome(() => emitPurchase(purchase))).toEqual({ status: "pending" });
   });
 
   describe.each([
@@ -158,7 +158,7 @@ describe("purchase", () => {
     [ErrorCode.AlreadyOwned, "failed"],
   ])("with the error %s", (code, status) => {
     it(`resolves ${status} when the listener reports it`, async () => {
-      expect(await purchaseWith(() => emitError(code))).toEqual({ status });
+      expect(await purchaseWithOutcome(() => emitError(code))).toEqual({ status });
     });
 
     it(`resolves ${status} when requestPurchase rejects with it`, async () => {
@@ -175,7 +175,7 @@ describe("purchase", () => {
   });
 
   it("is not resolved by a replayed purchase of another product", async () => {
-    const result = await purchaseWith(() => {
+    const result = await purchaseWithOutcome(() => {
       emitPurchase(createPurchase({ productId: "tip.large" }));
       emitError(ErrorCode.UserCancelled);
     });
@@ -186,7 +186,7 @@ describe("purchase", () => {
   it("reports a deferred purchase to subscribers once it is paid", async () => {
     const listener = jest.fn();
     billing.subscribeToLateTransactions(listener);
-    await purchaseWith(() => emitError(ErrorCode.DeferredPayment));
+    await purchaseWithOutcome(() => emitError(ErrorCode.DeferredPayment));
 
     emitPurchase(createPurchase({ purchaseState: "pending" }));
     emitPurchase(createPurchase());
@@ -197,7 +197,7 @@ describe("purchase", () => {
 
 describe("unfinished transactions", () => {
   it("lists paid and pending transactions from an earlier launch", async () => {
-    listNatively.mockResolvedValue([
+    nativeListMock.mockResolvedValue([
       createPurchase(),
       createPurchase({ purchaseState: "pending" }),
     ]);
@@ -209,24 +209,24 @@ describe("unfinished transactions", () => {
 
   it("finishes a transaction as a consumable, once", async () => {
     const purchase = createPurchase();
-    await purchaseWith(() => emitPurchase(purchase));
+    await purchaseWithOutcome(() => emitPurchase(purchase));
 
     await billing.finishTransaction(purchase.id);
     await billing.finishTransaction(purchase.id);
 
-    expect(finishNatively.mock.calls).toEqual([
+    expect(nativeFinishMock.mock.calls).toEqual([
       IS_IOS ? [purchase, true] : [purchase.purchaseToken],
     ]);
   });
 
   it("can finish a transaction again after a failure", async () => {
     const purchase = createPurchase();
-    await purchaseWith(() => emitPurchase(purchase));
-    finishNatively.mockRejectedValueOnce(new Error("Offline"));
+    await purchaseWithOutcome(() => emitPurchase(purchase));
+    nativeFinishMock.mockRejectedValueOnce(new Error("Offline"));
 
     await expect(billing.finishTransaction(purchase.id)).rejects.toThrow("Offline");
     await billing.finishTransaction(purchase.id);
 
-    expect(finishNatively).toHaveBeenCalledTimes(2);
+    expect(nativeFinishMock).toHaveBeenCalledTimes(2);
   });
 });

@@ -43,20 +43,32 @@ it("shows the elapsed time", async () => {
   expect(screen.getByText("1:07")).toBeOnTheScreen();
 });
 
-it("reports the score and each miss with its rule", async () => {
+it("reports the score", async () => {
+  await startExam();
+  await finishWithOneMiss();
+  expect(screen.getByLabelText("19 of 20 correct")).toBeOnTheScreen();
+});
+
+it("lists each miss with its rule", async () => {
   await startExam();
   const missedCard = await finishWithOneMiss();
-  expect(screen.getByLabelText("19 of 20 correct")).toBeOnTheScreen();
   expect(screen.getAllByTestId("missed-question")).toHaveLength(1);
   expect(screen.getByText(formatCitation(missedCard.citation))).toBeOnTheScreen();
 });
 
-it("stores its result and leaves card progress and the streak unchanged", async () => {
+it("leaves card progress and the streak unchanged", async () => {
   const { storage } = await startExam();
   await finishWithOneMiss();
-  const { cardProgress, streak, examResults } = storage.readRecords();
+  const { cardProgress, streak } = storage.readRecords();
   expect({ cardProgress, streak }).toEqual(STUDY_RECORDS);
-  expect(examResults).toMatchObject([{ scope: "entry", correctCount: 19, questionCount: 20 }]);
+});
+
+it("stores its result", async () => {
+  const { storage } = await startExam();
+  await finishWithOneMiss();
+  expect(storage.readRecords().examResults).toMatchObject([
+    { scope: "entry", correctCount: 19, questionCount: 20 },
+  ]);
 });
 
 it("asks before it discards answers", async () => {

@@ -1,9 +1,14 @@
 import { act, screen } from "@testing-library/react-native";
-import { AppState } from "react-native";
 import { CARDS } from "@/content/cards";
-import { createProgressByCardId } from "../support/factories";
-import { advanceTime, pressButton, pressText, renderApp } from "../support/render-app";
-import { answerCard, createDueProgress } from "../support/session";
+import { createDueProgress, createProgressByCardId } from "../support/factories";
+import {
+  advanceTime,
+  changeAppState,
+  pressButton,
+  pressText,
+  renderApp,
+} from "../support/render-app";
+import { answerCard } from "../support/session";
 
 const HOUR_MS = 3_600_000;
 const DUE_TOMORROW = {
@@ -45,12 +50,9 @@ it("recomputes at local midnight", async () => {
 });
 
 it("recomputes on return to the foreground", async () => {
-  AppState.addEventListener.mockClear();
   const { clock } = await renderApp(DUE_TOMORROW);
   clock.advanceDays(1);
-  for (const [, listener] of AppState.addEventListener.mock.calls) {
-    await act(async () => listener("active"));
-  }
+  await changeAppState("active");
   await advanceTime();
   expect(screen.getByText("3 reviews")).toBeOnTheScreen();
 });

@@ -17,11 +17,15 @@ it("check 1: picking a level on first launch opens Home with no streak and 20 ca
   expect(screen.getByLabelText("20 cards due: 20 new")).toBeOnTheScreen();
 });
 
-it("stores the certification and a progress row for every card", async () => {
+it("stores the certification", async () => {
   const { storage } = await completeOnboarding();
-  const { settings, cardProgress } = storage.readRecords();
+  const { settings } = storage.readRecords();
   expect(settings).toMatchObject({ association: "rya", level: "day-skipper", cardsPerSession: 20 });
-  expect(Object.keys(cardProgress)).toHaveLength(CARDS.length);
+});
+
+it("stores a progress row for every card", async () => {
+  const { storage } = await completeOnboarding();
+  expect(Object.keys(storage.readRecords().cardProgress)).toHaveLength(CARDS.length);
 });
 
 it("offers the four associations and no way to skip", async () => {

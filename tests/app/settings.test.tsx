@@ -1,8 +1,8 @@
 import { screen } from "@testing-library/react-native";
 import { CARDS, getCard } from "@/content/cards";
-import { createStandIns } from "../../dev/createStandIns";
-import { createProgressByCardId, createSettings, NOW, TODAY } from "../support/factories";
+import { createProgressByCardId, createSettings, TODAY } from "../support/factories";
 import {
+  createOnboardedStandIns,
   launchApp,
   openTab,
   pressButton,
@@ -131,7 +131,7 @@ describe("reset", () => {
 
 describe("feedback", () => {
   async function sendFeedback({ config = {}, outcome = "success" }) {
-    const standIns = createStandIns({ data: { settings: createSettings() }, now: NOW });
+    const standIns = createOnboardedStandIns();
     Object.assign(standIns.config, config);
     Object.assign(standIns.mail, { outcome });
     await launchApp(standIns);
@@ -169,11 +169,13 @@ describe("feedback", () => {
   });
 });
 
-it("shows the version and the study-aid warning in About", async () => {
+it.each([
+  "Version 1.0.0",
+  "A study aid, not for navigation",
+])("shows %j in About", async (expectedText) => {
   await renderSettings();
 
   await pressButton("About");
 
-  expect(screen.getByText("Version 1.0.0")).toBeOnTheScreen();
-  expect(screen.getByText("A study aid, not for navigation")).toBeOnTheScreen();
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });

@@ -1,9 +1,16 @@
-import { act, screen } from "@testing-library/react-native";
-import { AppState } from "react-native";
+import { screen } from "@testing-library/react-native";
 import { STORAGE_KEYS } from "@/lib/storage/keys";
 import { createStandIns, type StandIns } from "../../dev/createStandIns";
+import { corruptRecord } from "../support/corrupt-record";
 import { createSettings, NOW, TODAY } from "../support/factories";
-import { advanceTime, launchApp, openTab, pressButton, pressText } from "../support/render-app";
+import {
+  advanceTime,
+  changeAppState,
+  launchApp,
+  openTab,
+  pressButton,
+  pressText,
+} from "../support/render-app";
 import { SAMPLE_DATA } from "../support/sample-data";
 import { answerCard } from "../support/session";
 
@@ -55,15 +62,10 @@ describe("a failed write", () => {
   });
 
   it("is retried when the app goes to the background", async () => {
-    jest.mocked(AppState.addEventListener).mockClear();
     await answerWithFailingWrites();
     standIns.storage.failsWrites = false;
 
-    await act(async () => {
-      for (const [, listener] of jest.mocked(AppState.addEventListener).mock.calls) {
-        await listener("background");
-      }
-    });
+    await changeAppState("background");
 
     expect(getStoredAnswers()).toHaveLength(1);
   });
@@ -107,7 +109,7 @@ it("asks for an update and writes nothing when the data has a newer version", as
 
 describe("corrupt data", () => {
   function launchWithCorruptRecord(name) {
-    standIns.storage.values.set(STORAGE_KEYS[name], "{damaged");
+    corruptRecord(standIns.storage, name);
     return launchApp(standIns);
   }
 

@@ -1,17 +1,15 @@
 import { screen } from "@testing-library/react-native";
 import { CARDS } from "@/content/cards";
-import { createSettings } from "../support/factories";
-import { pressButton, pressText, renderApp } from "../support/render-app";
-import { answerCard, answerCards, createDueProgress } from "../support/session";
+import { createDueProgress, createSettings } from "../support/factories";
+import { pressButton, pressText } from "../support/render-app";
+import { answerCard, answerCards, startSession } from "../support/session";
 
 const SAILING_CARDS = CARDS.filter((card) => card.categoryId === "sailing" && card.pairId === null);
 const FIVE_RIGHT_ANSWERS = new Array(5).fill(true);
 const SECOND_MISS_REASON = "Second miss in this category";
 
-async function startShortSession(data) {
-  const standIns = await renderApp({ settings: createSettings({ cardsPerSession: 5 }), ...data });
-  await pressText("Start session");
-  return standIns;
+function startShortSession(data) {
+  return startSession({ settings: createSettings({ cardsPerSession: 5 }), ...data });
 }
 
 function startSailingSession(cardCount, overrides) {

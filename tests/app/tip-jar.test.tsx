@@ -1,7 +1,13 @@
 import { act, screen } from "@testing-library/react-native";
-import { createStandIns, type StandIns } from "../../dev/createStandIns";
-import { createSettings, NOW } from "../support/factories";
-import { advanceTime, launchApp, openTab, pressButton } from "../support/render-app";
+import type { StandIns } from "../../dev/createStandIns";
+import { NOW } from "../support/factories";
+import {
+  advanceTime,
+  createOnboardedStandIns,
+  launchApp,
+  openTab,
+  pressButton,
+} from "../support/render-app";
 
 const SMALL_TIP = "Small tip, £0.99";
 const THANKS = "Thank you for the tip";
@@ -38,7 +44,7 @@ async function relaunchApp(changeWhileClosed?: () => void) {
 }
 
 beforeEach(() => {
-  standIns = createStandIns({ data: { settings: createSettings() }, now: NOW });
+  standIns = createOnboardedStandIns();
 });
 
 describe("prices", () => {
@@ -89,11 +95,21 @@ describe("prices", () => {
 });
 
 describe("a purchase", () => {
-  it("records a Tip, thanks the user and finishes the transaction on success", async () => {
+  it("thanks the user on success", async () => {
     await buySmallTip("success");
 
     expect(screen.getByText(THANKS)).toBeOnTheScreen();
+  });
+
+  it("records a Tip on success", async () => {
+    await buySmallTip("success");
+
     expect(getTips()).toMatchObject([{ productId: "tip.small", purchasedAt: NOW.toISOString() }]);
+  });
+
+  it("finishes the transaction on success", async () => {
+    await buySmallTip("success");
+
     expect(standIns.billing.unfinishedTransactions).toEqual([]);
   });
 

@@ -1,12 +1,11 @@
 import { act, fireEvent, screen, within } from "@testing-library/react-native";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
-import { advanceTime, pressButton, pressText, renderApp } from "../support/render-app";
+import { advanceTime, pressButton, pressText, renderApp, typeText } from "../support/render-app";
 
 async function openViewer(vesselName) {
   await renderApp();
   await pressButton("Vessels");
-  fireEvent.changeText(screen.getByLabelText("Search vessels"), vesselName);
-  await advanceTime();
+  await typeText("Search vessels", vesselName);
   await pressText(vesselName);
 }
 

@@ -1,3 +1,4 @@
+import { CARDS } from "@/content/cards";
 import { createCardProgress } from "@/lib/study/scheduling";
 
 export const TODAY = "2027-03-10";
@@ -43,6 +44,14 @@ export function createProgress(cardId, overrides = {}) {
 
 export function createProgressByCardId(cards, overrides = {}) {
   return Object.fromEntries(cards.map(({ id }) => [id, createProgress(id, overrides)]));
+}
+
+/** Returns progress in which `dueCards` are due, with `overrides`, and no other card is due or new. */
+export function createDueProgress(dueCards, overrides = {}) {
+  return {
+    ...createProgressByCardId(CARDS, { dueAt: "2027-03-20" }),
+    ...createProgressByCardId(dueCards, overrides),
+  };
 }
 
 export function createSettings(overrides = {}) {

@@ -3,7 +3,7 @@ const STARBOARD = 50;
 const ASTERN = 180;
 const PORT = 310;
 
-function from(bearingDegrees: number, ...configurationIds: string[]) {
+function listMembers(bearingDegrees: number, ...configurationIds: string[]) {
   return configurationIds.map((configurationId) => ({ configurationId, bearingDegrees }));
 }
 
@@ -39,82 +39,108 @@ export const NIGHT_GROUPS = [
   {
     entry: "white",
     members: [
-      ...from(ASTERN, "power-under-50m", "power-50m-or-more", "sailing", "oars-sidelights"),
-      ...from(ASTERN, "towed-short-tow", "pushing-under-50m", "towing-alongside-50m-or-more"),
-      ...from(ASTERN, "composite-unit-50m-or-more"),
-      ...from(PORT, "anchored-under-50m", "power-under-7m", "oars-torch", "dracone"),
-      ...from(AHEAD, "sailing-under-7m-torch"),
+      ...listMembers(ASTERN, "power-under-50m", "power-50m-or-more", "sailing", "oars-sidelights"),
+      ...listMembers(
+        ASTERN,
+        "towed-short-tow",
+        "pushing-under-50m",
+        "towing-alongside-50m-or-more"
+      ),
+      ...listMembers(ASTERN, "composite-unit-50m-or-more"),
+      ...listMembers(PORT, "anchored-under-50m", "power-under-7m", "oars-torch", "dracone"),
+      ...listMembers(AHEAD, "sailing-under-7m-torch"),
     ],
   },
-  { entry: "green", members: from(STARBOARD, ...SIDELIGHTS_ONLY) },
-  { entry: "green red", members: from(AHEAD, ...SIDELIGHTS_ONLY) },
-  { entry: "white red", members: from(PORT, ...ONE_MASTHEAD_LIGHT) },
-  { entry: "white green red", members: from(AHEAD, ...ONE_MASTHEAD_LIGHT) },
-  { entry: "white white green red", members: from(AHEAD, "power-50m-or-more", ...SHORT_TOW_TUGS) },
-  { entry: "white white green", members: from(STARBOARD, ...SHORT_TOW_TUGS) },
-  { entry: "white white white red", members: from(PORT, ...LARGE_SHORT_TOW_TUGS) },
+  { entry: "green", members: listMembers(STARBOARD, ...SIDELIGHTS_ONLY) },
+  { entry: "green red", members: listMembers(AHEAD, ...SIDELIGHTS_ONLY) },
+  { entry: "white red", members: listMembers(PORT, ...ONE_MASTHEAD_LIGHT) },
+  { entry: "white green red", members: listMembers(AHEAD, ...ONE_MASTHEAD_LIGHT) },
+  {
+    entry: "white white green red",
+    members: listMembers(AHEAD, "power-50m-or-more", ...SHORT_TOW_TUGS),
+  },
+  { entry: "white white green", members: listMembers(STARBOARD, ...SHORT_TOW_TUGS) },
+  { entry: "white white white red", members: listMembers(PORT, ...LARGE_SHORT_TOW_TUGS) },
   {
     entry: "white white white green red",
-    members: from(AHEAD, "towing-under-50m-long-tow", ...LARGE_SHORT_TOW_TUGS),
+    members: listMembers(AHEAD, "towing-under-50m-long-tow", ...LARGE_SHORT_TOW_TUGS),
   },
   {
     entry: "yellow white",
     members: [
-      ...from(ASTERN, "towing-under-50m-short-tow", "towing-under-50m-long-tow"),
-      ...from(ASTERN, "towing-50m-or-more-short-tow", "towing-50m-or-more-long-tow"),
+      ...listMembers(ASTERN, "towing-under-50m-short-tow", "towing-under-50m-long-tow"),
+      ...listMembers(ASTERN, "towing-50m-or-more-short-tow", "towing-50m-or-more-long-tow"),
     ],
   },
   {
     entry: "white white",
     members: [
-      ...from(AHEAD, "anchored-50m-or-more"),
-      ...from(PORT, "anchored-100m-or-more", "submerged-tow-narrow", "submerged-tow-long-tow"),
+      ...listMembers(AHEAD, "anchored-50m-or-more"),
+      ...listMembers(
+        PORT,
+        "anchored-100m-or-more",
+        "submerged-tow-narrow",
+        "submerged-tow-long-tow"
+      ),
     ],
   },
   {
     entry: "red red white",
-    members: [...from(ASTERN, "not-under-command-making-way"), ...from(PORT, "aground-under-50m")],
+    members: [
+      ...listMembers(ASTERN, "not-under-command-making-way"),
+      ...listMembers(PORT, "aground-under-50m"),
+    ],
   },
-  { entry: "red white red", members: from(PORT, "restricted-stopped", "diving-small-vessel") },
+  {
+    entry: "red white red",
+    members: listMembers(PORT, "restricted-stopped", "diving-small-vessel"),
+  },
   {
     entry: "red white red white",
     members: [
-      ...from(ASTERN, "restricted-under-50m-making-way", "restricted-50m-or-more-making-way"),
-      ...from(STARBOARD, "restricted-under-50m-at-anchor"),
+      ...listMembers(
+        ASTERN,
+        "restricted-under-50m-making-way",
+        "restricted-50m-or-more-making-way"
+      ),
+      ...listMembers(STARBOARD, "restricted-under-50m-at-anchor"),
     ],
   },
   {
     entry: "red white white",
     members: [
-      ...from(ASTERN, "fishing-making-way"),
-      ...from(PORT, "fishing-outlying-gear-stopped"),
+      ...listMembers(ASTERN, "fishing-making-way"),
+      ...listMembers(PORT, "fishing-outlying-gear-stopped"),
     ],
   },
   {
     entry: "white red white",
-    members: [...from(ASTERN, "pilot-underway"), ...from(PORT, "pilot-under-50m-at-anchor")],
+    members: [
+      ...listMembers(ASTERN, "pilot-underway"),
+      ...listMembers(PORT, "pilot-under-50m-at-anchor"),
+    ],
   },
-  { entry: "red white", members: from(PORT, "fishing-stopped", "fishing-at-anchor") },
+  { entry: "red white", members: listMembers(PORT, "fishing-stopped", "fishing-at-anchor") },
   {
     entry: "green white",
     members: [
-      ...from(PORT, "trawling-under-50m-stopped", "trawling-at-anchor"),
-      ...from(ASTERN, "trawling-50m-or-more-stopped"),
+      ...listMembers(PORT, "trawling-under-50m-stopped", "trawling-at-anchor"),
+      ...listMembers(ASTERN, "trawling-50m-or-more-stopped"),
     ],
   },
   {
     entry: "green green green white",
     members: [
-      ...from(ASTERN, "mine-clearance-under-50m", "mine-clearance-50m-or-more"),
-      ...from(STARBOARD, "mine-clearance-under-50m-at-anchor"),
+      ...listMembers(ASTERN, "mine-clearance-under-50m", "mine-clearance-50m-or-more"),
+      ...listMembers(STARBOARD, "mine-clearance-under-50m-at-anchor"),
     ],
   },
   {
     entry: "red white red red red green green",
     members: [
-      ...from(AHEAD, "dredging-stopped-obstruction-starboard"),
-      ...from(AHEAD, "dredging-at-anchor-obstruction-starboard"),
-      ...from(ASTERN, "dredging-stopped-obstruction-port"),
+      ...listMembers(AHEAD, "dredging-stopped-obstruction-starboard"),
+      ...listMembers(AHEAD, "dredging-at-anchor-obstruction-starboard"),
+      ...listMembers(ASTERN, "dredging-stopped-obstruction-port"),
     ],
   },
 ];
@@ -124,30 +150,40 @@ export const DAY_GROUPS = [
   {
     entry: "cone-down cone-up",
     members: [
-      ...from(PORT, "trawling-under-50m-making-way", "trawling-at-anchor"),
-      ...from(AHEAD, "fishing-making-way", "fishing-at-anchor", "purse-seining-stopped"),
+      ...listMembers(PORT, "trawling-under-50m-making-way", "trawling-at-anchor"),
+      ...listMembers(AHEAD, "fishing-making-way", "fishing-at-anchor", "purse-seining-stopped"),
     ],
   },
   {
     entry: "diamond",
     members: [
-      ...from(PORT, "towing-under-50m-long-tow", "towing-50m-or-more-long-tow", "towed-long-tow"),
-      ...from(STARBOARD, "submerged-tow-narrow", "submerged-tow-over-100m", "dracone"),
+      ...listMembers(
+        PORT,
+        "towing-under-50m-long-tow",
+        "towing-50m-or-more-long-tow",
+        "towed-long-tow"
+      ),
+      ...listMembers(STARBOARD, "submerged-tow-narrow", "submerged-tow-over-100m", "dracone"),
     ],
   },
   {
     entry: "ball diamond ball",
     members: [
-      ...from(PORT, "restricted-stopped", "restricted-50m-or-more-making-way"),
-      ...from(ASTERN, "restricted-towing-under-50m-short-tow"),
+      ...listMembers(PORT, "restricted-stopped", "restricted-50m-or-more-making-way"),
+      ...listMembers(ASTERN, "restricted-towing-under-50m-short-tow"),
     ],
   },
   {
     entry: "ball",
-    members: from(PORT, "anchored-under-50m", "anchored-100m-or-more", "pilot-under-50m-at-anchor"),
+    members: listMembers(
+      PORT,
+      "anchored-under-50m",
+      "anchored-100m-or-more",
+      "pilot-under-50m-at-anchor"
+    ),
   },
   {
     entry: "ball ball",
-    members: from(PORT, "not-under-command-making-way", "not-under-command-stopped"),
+    members: listMembers(PORT, "not-under-command-making-way", "not-under-command-stopped"),
   },
 ];

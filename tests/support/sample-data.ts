@@ -1,8 +1,5 @@
 import { RECORD_NAMES, STORAGE_KEYS } from "@/lib/storage/keys";
 import type { StoredData } from "@/lib/storage/types";
-import { loadRecordsAtom } from "@/lib/store/records";
-import { type AppStore, createAppStore } from "@/lib/store/services";
-import type { Services } from "@/services/types";
 import VERSION_1_SAMPLE from "../fixtures/storage-version-1.json";
 
 /** A value for every record. */
@@ -11,10 +8,3 @@ export const SAMPLE_DATA = Object.fromEntries(
 ) as StoredData;
 
 export const SAMPLE_TIME = new Date("2027-01-04T12:00:00Z");
-
-/** Launches the app's store without rendering. */
-export async function launchStore(services: Services): Promise<AppStore> {
-  const store = createAppStore(services);
-  await store.set(loadRecordsAtom);
-  return store;
-}

@@ -1,13 +1,19 @@
 import { screen } from "@testing-library/react-native";
-import { CARDS, getCard } from "@/content/cards";
+import { getCard } from "@/content/cards";
 import type { Card } from "@/content/types";
 import { getTerm } from "@/lib/terms/format-text";
 import { DEFAULT_TERM_SET } from "@/lib/terms/term-sets";
-import { createProgressByCardId } from "./factories";
-import { pressButton, pressText } from "./render-app";
+import { pressButton, pressText, renderApp } from "./render-app";
 
 export function getDefaultTerm(termKey) {
   return getTerm(DEFAULT_TERM_SET, termKey);
+}
+
+/** Launches the app with the records in `data` and starts a session. Returns the stand-ins. */
+export async function startSession(data) {
+  const standIns = await renderApp(data);
+  await pressText("Start session");
+  return standIns;
 }
 
 export function getCurrentCard() {
@@ -32,12 +38,4 @@ export async function answerCards(results) {
     await pressText("Next");
   }
   return answeredCards;
-}
-
-/** Returns progress in which `dueCards` are due, with `overrides`, and no other card is due or new. */
-export function createDueProgress(dueCards, overrides = {}) {
-  return {
-    ...createProgressByCardId(CARDS, { dueAt: "2027-03-20" }),
-    ...createProgressByCardId(dueCards, overrides),
-  };
 }

@@ -45,10 +45,10 @@ describe("options", () => {
   });
 
   it("asks what she could be whenever the picture does not prove the answer", () => {
-    const unhedgedCards = RECOGNITION_CARDS.filter(
+    const definiteCards = RECOGNITION_CARDS.filter(
       (card) => card.configurationId && !CARD_TERMS[card.questionKey].includes("could")
     );
-    const failingIds = listFailingIds(unhedgedCards, (card) =>
+    const failingIds = listFailingIds(definiteCards, (card) =>
       listDistinctScenes(card)
         .flatMap((scene) => listInterpretations(card, scene))
         .some((interpretation) => !isOptionTrue(card.answerTermKey, interpretation))

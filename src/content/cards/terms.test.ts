@@ -14,7 +14,7 @@ function getOptionTexts(termSet, card) {
   return getOptionKeys(card).map((termKey) => getTerm(termSet, termKey));
 }
 
-function getShare(predicate) {
+function getCardFraction(predicate) {
   return CARDS.filter(predicate).length / CARDS.length;
 }
 
@@ -42,11 +42,11 @@ describe.each(TERM_SETS)("$association $level", (termSet) => {
     ["longest", Math.max],
     ["shortest", Math.min],
   ])("makes the answer the %s option on at most 35%% of cards", (_name, selectExtreme) => {
-    const share = getShare((card) => {
+    const fraction = getCardFraction((card) => {
       const lengths = getOptionTexts(termSet, card).map(({ length }) => length);
       return lengths[0] === selectExtreme(...lengths);
     });
-    expect(share).toBeLessThanOrEqual(0.35);
+    expect(fraction).toBeLessThanOrEqual(0.35);
   });
 
   it("keeps every option within 60 characters", () => {
@@ -79,12 +79,12 @@ it.each([
   ["asa", "103"],
 ])("changes the question or an option of most cards between RYA and %s", (association, level) => {
   const americanSet = getTermSet(association, level);
-  const share = getShare((card) =>
+  const fraction = getCardFraction((card) =>
     [card.questionKey, ...getOptionKeys(card)].some(
       (termKey) => getTerm(americanSet, termKey) !== getTerm(DEFAULT_TERM_SET, termKey)
     )
   );
-  expect(share).toBeGreaterThan(0.6);
+  expect(fraction).toBeGreaterThan(0.6);
 });
 
 it("writes every word that differs between term sets as a placeholder", () => {

@@ -1,5 +1,6 @@
 import { createMemoryStorage } from "../../../dev/memoryStorage";
 import VERSION_1_SAMPLE from "../../../tests/fixtures/storage-version-1.json";
+import { CORRUPT_TEXT, corruptRecord } from "../../../tests/support/corrupt-record";
 import { SAMPLE_DATA, SAMPLE_TIME } from "../../../tests/support/sample-data";
 import { readBackup } from "./backup";
 import { encodeValue } from "./codec";
@@ -107,7 +108,7 @@ describe("an out-of-range or wrongly typed field", () => {
 describe("corrupt data", () => {
   function createCorruptStorage() {
     const storage = createMemoryStorage(SAMPLE_DATA);
-    storage.values.set(STORAGE_KEYS.streak, "{damaged");
+    corruptRecord(storage, "streak");
     return storage;
   }
 
@@ -124,7 +125,7 @@ describe("corrupt data", () => {
 
     await loadStoredData(storage, SAMPLE_TIME);
 
-    expect((await readBackup(storage)).streak).toBe("{damaged");
+    expect((await readBackup(storage)).streak).toBe(CORRUPT_TEXT);
   });
 
   it("clears nothing when the backup cannot be written", async () => {
@@ -138,7 +139,7 @@ describe("corrupt data", () => {
 
   it("gives the notice with nothing to restore when the backup is itself corrupt", async () => {
     const storage = createMemoryStorage();
-    storage.values.set(STORAGE_KEYS.backup, "{damaged");
+    corruptRecord(storage, "backup");
 
     expect((await loadStoredData(storage, SAMPLE_TIME)).backupRecords).toEqual({});
   });
@@ -155,7 +156,7 @@ describe("data that cannot be opened", () => {
   it("changes nothing when one record has a newer version, even beside a corrupt one", async () => {
     const storage = createMemoryStorage(SAMPLE_DATA);
     storage.values.set(STORAGE_KEYS.sessions, '{"version":2,"data":"a new format"}');
-    storage.values.set(STORAGE_KEYS.streak, "{damaged");
+    corruptRecord(storage, "streak");
     const expectedValues = new Map(storage.values);
 
     expect(await loadStoredData(storage, SAMPLE_TIME)).toEqual({ status: "newer-version" });

@@ -1,12 +1,13 @@
 import { CARDS } from "@/content/cards";
 import { STORAGE_KEYS } from "@/lib/storage/keys";
 import { createStandIns } from "../../../dev/createStandIns";
-import { launchStore, SAMPLE_DATA, SAMPLE_TIME } from "../../../tests/support/sample-data";
+import { launchStore } from "../../../tests/support/launch-store";
+import { SAMPLE_DATA, SAMPLE_TIME } from "../../../tests/support/sample-data";
 import { examResultsAtom, resetProgressAtom, saveRecordsAtom, sessionsAtom } from "./records";
 import { writeQueueAtom } from "./services";
 import { selectCertificationAtom } from "./settings";
 
-async function launchWith(data) {
+async function launchWithData(data) {
   const standIns = createStandIns({ data, now: SAMPLE_TIME });
   const store = await launchStore(standIns);
   return { store, storage: standIns.storage, flush: store.get(writeQueueAtom).flush };
@@ -14,7 +15,7 @@ async function launchWith(data) {
 
 describe("onboarding", () => {
   it("creates the Settings row", async () => {
-    const { store, storage, flush } = await launchWith({});
+    const { store, storage, flush } = await launchWithData({});
 
     store.set(selectCertificationAtom, "asa", "103");
     await flush();
@@ -29,7 +30,7 @@ describe("onboarding", () => {
   });
 
   it("creates a new CardProgress row for every card", async () => {
-    const { store, storage, flush } = await launchWith({});
+    const { store, storage, flush } = await launchWithData({});
 
     store.set(selectCertificationAtom, "asa", "103");
     await flush();
@@ -41,7 +42,9 @@ describe("onboarding", () => {
   });
 
   it("keeps existing rows, including one for an unknown card", async () => {
-    const { store, storage, flush } = await launchWith({ cardProgress: SAMPLE_DATA.cardProgress });
+    const { store, storage, flush } = await launchWithData({
+      cardProgress: SAMPLE_DATA.cardProgress,
+    });
 
     store.set(selectCertificationAtom, "asa", "103");
     await flush();
@@ -52,7 +55,7 @@ describe("onboarding", () => {
 
 describe("saving", () => {
   it("writes only the records that changed", async () => {
-    const { store, storage, flush } = await launchWith(SAMPLE_DATA);
+    const { store, storage, flush } = await launchWithData(SAMPLE_DATA);
     const setItem = jest.spyOn(storage, "setItem");
 
     store.set(selectCertificationAtom, "rya", "day-skipper");
@@ -62,7 +65,7 @@ describe("saving", () => {
   });
 
   it("keeps the latest 100 sessions", async () => {
-    const { store } = await launchWith(SAMPLE_DATA);
+    const { store } = await launchWithData(SAMPLE_DATA);
     const sessions = Array.from({ length: 101 }, (_, index) => ({
       ...SAMPLE_DATA.sessions[0],
       id: String(index),
@@ -74,7 +77,7 @@ describe("saving", () => {
   });
 
   it("keeps the latest 50 exam results", async () => {
-    const { store } = await launchWith(SAMPLE_DATA);
+    const { store } = await launchWithData(SAMPLE_DATA);
     const examResults = Array.from({ length: 51 }, (_, index) => ({
       ...SAMPLE_DATA.examResults[0],
       durationSeconds: index,
@@ -88,7 +91,7 @@ describe("saving", () => {
 
 describe("reset", () => {
   it("removes every key but settings and tips", async () => {
-    const { store, storage } = await launchWith(SAMPLE_DATA);
+    const { store, storage } = await launchWithData(SAMPLE_DATA);
     storage.values.set(STORAGE_KEYS.backup, "{}");
 
     await store.set(resetProgressAtom);
@@ -97,7 +100,7 @@ describe("reset", () => {
   });
 
   it("discards a write that failed before it", async () => {
-    const { store, storage, flush } = await launchWith(SAMPLE_DATA);
+    const { store, storage, flush } = await launchWithData(SAMPLE_DATA);
     storage.failsWrites = true;
     store.set(saveRecordsAtom, { streak: { current: 4, best: 21, lastStudyDate: "2027-01-04" } });
     await flush();

@@ -1,6 +1,7 @@
-import { STORAGE_KEYS } from "@/lib/storage/keys";
 import { createStandIns, type StandIns } from "../../../dev/createStandIns";
-import { launchStore, SAMPLE_DATA, SAMPLE_TIME } from "../../../tests/support/sample-data";
+import { corruptRecord } from "../../../tests/support/corrupt-record";
+import { launchStore } from "../../../tests/support/launch-store";
+import { SAMPLE_DATA, SAMPLE_TIME } from "../../../tests/support/sample-data";
 import { cardProgressAtom, saveRecordsAtom, settingsAtom } from "./records";
 import { recoveryStateAtom, restoreBackupAtom } from "./recovery";
 import { writeQueueAtom } from "./services";
@@ -13,11 +14,11 @@ beforeEach(() => {
 });
 
 function launchWithCorruptRecord(name) {
-  standIns.storage.values.set(STORAGE_KEYS[name], "{damaged");
+  corruptRecord(standIns.storage, name);
   return launchStore(standIns);
 }
 
-async function startAfresh(store) {
+async function completeOnboarding(store) {
   store.set(selectCertificationAtom, "rya", "day-skipper");
   await store.get(writeQueueAtom).flush();
 }
@@ -55,7 +56,7 @@ it("offers the restore again when the app closes during onboarding", async () =>
 });
 
 it("gives no notice once onboarding is complete", async () => {
-  await startAfresh(await launchWithCorruptRecord("sessions"));
+  await completeOnboarding(await launchWithCorruptRecord("sessions"));
 
   const store = await launchStore(standIns);
 
@@ -64,7 +65,7 @@ it("gives no notice once onboarding is complete", async () => {
 
 describe("when corruption recurs", () => {
   it("keeps the earlier valid cardProgress in place of a corrupt one", async () => {
-    await startAfresh(await launchWithCorruptRecord("sessions"));
+    await completeOnboarding(await launchWithCorruptRecord("sessions"));
     const store = await launchWithCorruptRecord("cardProgress");
 
     store.set(restoreBackupAtom);
@@ -77,7 +78,7 @@ describe("when corruption recurs", () => {
     const newerRow = { ...replacedRow, attempts: replacedRow.attempts + 1 };
     const firstStore = await launchWithCorruptRecord("sessions");
     firstStore.set(saveRecordsAtom, { cardProgress: { [newerRow.cardId]: newerRow } });
-    await startAfresh(firstStore);
+    await completeOnboarding(firstStore);
     const store = await launchWithCorruptRecord("streak");
 
     store.set(restoreBackupAtom);

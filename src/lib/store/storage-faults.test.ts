@@ -1,7 +1,9 @@
 import { assert, asyncProperty, integer } from "fast-check";
 import { RECORD_NAMES, STORAGE_KEYS } from "@/lib/storage/keys";
 import { createStandIns, type StandIns } from "../../../dev/createStandIns";
-import { launchStore, SAMPLE_DATA, SAMPLE_TIME } from "../../../tests/support/sample-data";
+import { corruptRecord } from "../../../tests/support/corrupt-record";
+import { launchStore } from "../../../tests/support/launch-store";
+import { SAMPLE_DATA, SAMPLE_TIME } from "../../../tests/support/sample-data";
 import { cardProgressAtom, loadRecordsAtom, loadStatusAtom, resetProgressAtom } from "./records";
 import { recoveryStateAtom, restoreBackupAtom } from "./recovery";
 import { writeQueueAtom } from "./services";
@@ -123,6 +125,7 @@ it("opens with every written answer when the app stops between any two writes", 
     asyncProperty(integer(), async (seed) => {
       const result = await runWithEachFault(createFreshInstall(seed), STUDY_STEPS, FAULTS.stopApp);
 
+      expect(result.faultyRuns).not.toHaveLength(0);
       for (const { standIns, calls } of result.faultyRuns) {
         const progressWrites = calls.filter(
           ({ method, key, hasFailed }) =>
@@ -143,6 +146,7 @@ it("opens with every written answer when the app stops between any two writes", 
 it("opens with its settings and tips when the app stops at any point of a reset", async () => {
   const { faultyRuns } = await runWithEachFault(createUsedInstall, [resetProgress], FAULTS.stopApp);
 
+  expect(faultyRuns).not.toHaveLength(0);
   for (const { standIns } of faultyRuns) {
     const store = await launchStore(standIns);
 
@@ -160,11 +164,12 @@ describe.each(Object.keys(FAULTS))("recovery from corruption under %s", (faultNa
   )("loses no valid record when %s is corrupt", async (corruptName) => {
     const createCorruptInstall = () => {
       const standIns = createUsedInstall();
-      standIns.storage.values.set(STORAGE_KEYS[corruptName], "{damaged");
+      corruptRecord(standIns.storage, corruptName);
       return standIns;
     };
     const result = await runWithEachFault(createCorruptInstall, [restoreBackup], FAULTS[faultName]);
 
+    expect(result.faultyRuns).not.toHaveLength(0);
     for (const { standIns } of result.faultyRuns) {
       await runSteps(standIns, [restoreBackup]);
 

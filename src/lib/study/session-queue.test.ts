@@ -27,7 +27,7 @@ function buildIds(...parameters) {
 }
 
 describe("due reviews", () => {
-  it("orders by layer, then box, then oldest due date", () => {
+  it("are ordered by layer, then box, then oldest due date", () => {
     const cards = [
       createCard("layer-2", { layer: 2 }),
       createCard("box-3"),
