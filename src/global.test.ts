@@ -35,7 +35,10 @@ describe.each(["light", "dark"])("the %s theme", (themeName) => {
   const colors = readThemeColors(themeName);
 
   it.each(TOKEN_PAIRS)("gives %s on %s a contrast of at least 4.5", (textToken, surfaceToken) => {
-    const ratio = getContrastRatio(colors[`--color-${textToken}`], colors[`--color-${surfaceToken}`]);
+    const ratio = getContrastRatio(
+      colors[`--color-${textToken}`],
+      colors[`--color-${surfaceToken}`]
+    );
     expect(ratio).toBeGreaterThanOrEqual(MIN_CONTRAST_RATIO);
   });
 });
