@@ -1,7 +1,9 @@
 import { expect, test } from "@playwright/test";
 import { openApp, pressButton } from "./support";
 
-const getLegendRow = (page, name) => page.getByTestId("legend-row").filter({ hasText: name });
+function getLegendRow(page, name) {
+  return page.getByTestId("legend-row").filter({ hasText: name });
+}
 
 test.beforeEach(({ page }) => openApp(page, "scenario=mid-course"));
 

@@ -68,5 +68,5 @@ test("a miss can be compared with the chosen vessel", async ({ page }) => {
   await answerCard(page, false);
   await closeRulePanel(page);
   await pressButton(page, "Compare");
-  await expect(page.getByTestId("comparison-picture")).toHaveCount(2);
+  await expect(page.getByTestId("described-thumbnail")).toHaveCount(2);
 });

@@ -1,6 +1,9 @@
 import { test } from "@playwright/test";
 import { JOURNEYS, runJourney } from "../journeys/all-journeys";
-import { enlargeText } from "./enlarge-text";
+import { enlargeText, overrideFontScale } from "./enlarge-text";
+
+/** Time for a sheet to follow the size of its enlarged content. */
+const RELAYOUT_MS = 500;
 
 const PHONES = [
   { name: "320x568", viewport: { width: 320, height: 568 }, insets: { top: 20, bottom: 0 } },
@@ -23,9 +26,13 @@ for (const { phone, colorScheme, hasLargeText } of VARIANTS) {
       test(journey.name, async ({ page, context }) => {
         const devTools = await context.newCDPSession(page);
         await devTools.send("Emulation.setSafeAreaInsetsOverride", { insets: phone.insets });
+        if (hasLargeText) {
+          await overrideFontScale(page);
+        }
         await runJourney(page, journey, async (stateName) => {
           if (hasLargeText) {
             await page.evaluate(enlargeText);
+            await page.waitForTimeout(RELAYOUT_MS);
           }
           await page.screenshot({ path: `screenshots/${variantName}/${stateName}.png` });
         });

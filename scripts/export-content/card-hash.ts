@@ -3,7 +3,7 @@ import { getCardDefinition } from "@/content/cards/definitions";
 import { VIEWS } from "@/content/cards/pictures";
 import { getConfiguration } from "@/content/configurations";
 import type { Card, TermSet } from "@/content/types";
-import { getCouldAlsoBe } from "@/lib/cards/look-alikes";
+import { getLookAlikeNames } from "@/lib/cards/look-alikes";
 import { getCardThumbnailScene } from "@/lib/cards/scenes";
 import { getTerm } from "@/lib/terms/format-text";
 import { exportConfiguration } from "./content-json";
@@ -27,7 +27,7 @@ export function getCardHash(card: Card, termSets: readonly TermSet[]): string {
     [...new Set(texts)],
     card.citation,
     card.imageKey,
-    getCouldAlsoBe(card, getCardThumbnailScene(card)),
+    getLookAlikeNames(card, getCardThumbnailScene(card)),
     picture.kind === "vessel" && VIEWS[picture.view],
     card.configurationId && exportConfiguration(getConfiguration(card.configurationId)),
   ];

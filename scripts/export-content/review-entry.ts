@@ -4,7 +4,7 @@ import { CATEGORIES_BY_ID } from "@/content/categories";
 import { getRule } from "@/content/rules";
 import { findCitedParagraph, formatCitation } from "@/content/rules/citations";
 import type { Card, Layer } from "@/content/types";
-import { getCouldAlsoBe } from "@/lib/cards/look-alikes";
+import { getLookAlikeNames } from "@/lib/cards/look-alikes";
 import { getCardThumbnailScene } from "@/lib/cards/scenes";
 import { formatDegrees } from "@/lib/colregs/visibility";
 import { formatText, getTerm } from "@/lib/terms/format-text";
@@ -70,7 +70,7 @@ export function createReviewEntry(card: Card, signOffs: readonly SignOff[]): Rev
     answer: formatTerm(card.answerTermKey),
     distractors: card.distractorTermKeys.map(formatTerm),
     explanation: formatTerm(card.explanationKey),
-    couldAlsoBe: getCouldAlsoBe(card, getCardThumbnailScene(card)).map(formatTemplate),
+    couldAlsoBe: getLookAlikeNames(card, getCardThumbnailScene(card)).map(formatTemplate),
     citation: formatCitation(card.citation),
     paragraphText: getParagraphText(card),
     hash,

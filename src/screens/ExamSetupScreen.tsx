@@ -73,7 +73,7 @@ export function ExamSetupScreen({ navigation, route }: ScreenProps<"ExamSetup">)
         <ListRow
           accessible
           leading={<IconTile content={CalendarCheck} />}
-          subtitle="Your reviews and your streak stay as they are"
+          subtitle="Your reviews and streak are untouched"
           title="Practice only"
         />
       </ListSurface>

@@ -34,7 +34,7 @@ export function OnboardingScreen(): ReactElement {
           <RecoveryNotice />
           <CertificationPicker onSelect={selectCertification} />
           <Text className="text-center" tone="muted-foreground" variant="caption">
-            Free and offline, with no account. You can change course later.
+            Free, offline and with no account.
           </Text>
         </View>
       </ScrollView>

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { useSharedValue } from "react-native-reanimated";
-import type { Lighting } from "@/components/artwork/drawing/palette";
+import { getTimeOfDay, type Lighting } from "@/components/artwork/drawing/palette";
 import { VesselArtwork } from "@/components/artwork/VesselArtwork";
 import { ArcsPanel } from "@/components/reference/ArcsPanel";
 import { VesselLinks } from "@/components/reference/VesselLinks";
@@ -35,11 +35,7 @@ export function VesselScreen({ navigation, route }: ScreenProps<"Vessel">): Reac
   const [lighting, setLighting] = useState<Lighting>(timeOfDay === "day" ? "day" : "dusk");
   const bearing = useSharedValue(bearingDegrees);
   const sectorDegrees = useSectorBearing(bearing, bearingDegrees);
-  const scene = getVesselScene(
-    configurationId,
-    lighting === "day" ? "day" : "night",
-    sectorDegrees
-  );
+  const scene = getVesselScene(configurationId, getTimeOfDay(lighting), sectorDegrees);
   const artworkHeight = Math.min(
     useContentWidth() * ARTWORK_WIDTH_FRACTION,
     useWindowDimensions().height * ARTWORK_WINDOW_FRACTION

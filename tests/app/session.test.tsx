@@ -79,7 +79,7 @@ describe("answering", () => {
     await startSession({ cardProgress: createDueProgress([RESTRICTED_CARD]) });
     await answerCard(false);
     await pressText("Compare");
-    const [rightPicture, chosenPicture] = screen.getAllByTestId("comparison-picture");
+    const [rightPicture, chosenPicture] = screen.getAllByTestId("described-thumbnail");
     expect(chosenPicture.props["aria-label"]).not.toBe(rightPicture.props["aria-label"]);
   });
 });

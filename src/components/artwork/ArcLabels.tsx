@@ -3,18 +3,13 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { Text } from "@/components/ui/text";
 import { useTerms } from "@/hooks/useTerms";
-import type { ArcScene, LightArc, Size } from "@/lib/colregs/types";
+import { getLightName } from "@/lib/colregs/names";
+import type { ArcScene, Size } from "@/lib/colregs/types";
 import { ARC_DEGREES } from "@/lib/colregs/visibility";
+import { capitalizeText } from "@/lib/terms/letter-case";
 import { Chip } from "./Chip";
 import { getAngleLabelPoint } from "./drawing/arc-scene";
 
-const ARC_NAMES: Readonly<Record<LightArc, string>> = {
-  masthead: "Masthead light",
-  port: "Port sidelight",
-  starboard: "Starboard sidelight",
-  stern: "{Sternlight}",
-  "all-round": "{AllRound} light",
-};
 const ANGLE_LABEL_SIZE: Size = { width: 90, height: 32 };
 
 interface ArcLabelsProps {
@@ -27,10 +22,7 @@ interface ArcLabelsProps {
 /** The name and angle of an arc. The name shows after the answer; the angle unless it is asked. */
 export function ArcLabels({ scene, size, isRevealed, isCompact }: ArcLabelsProps): ReactElement {
   const { formatText } = useTerms();
-  const name =
-    scene.arc === "stern" && scene.color === "yellow"
-      ? "Towing light"
-      : formatText(ARC_NAMES[scene.arc]);
+  const name = capitalizeText(formatText(getLightName(scene)));
   const point = size ? getAngleLabelPoint(size, scene.arc) : null;
   return (
     <>

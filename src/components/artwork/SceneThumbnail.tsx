@@ -8,7 +8,7 @@ import { getSceneKey } from "./scene-key";
 import { getCachedThumbnail, requestThumbnail } from "./thumbnail-cache";
 
 /** A higher density costs time to encode, and looks the same at thumbnail size. */
-const MAXIMUM_PIXEL_RATIO = 2.5;
+const MAX_PIXEL_RATIO = 2.5;
 
 interface SceneThumbnailProps extends Size {
   scene: Scene;
@@ -27,7 +27,7 @@ export function SceneThumbnail({
   const [image, setImage] = useState({ key, uri: getCachedThumbnail(key) });
 
   const renderUri = useEffectEvent((): string => {
-    const pixelRatio = Math.min(PixelRatio.get(), MAXIMUM_PIXEL_RATIO);
+    const pixelRatio = Math.min(PixelRatio.get(), MAX_PIXEL_RATIO);
     const options: StillOptions = { width, height, isRevealed, hasLightLabels, framing: "tight" };
     const base64 = renderImage(
       Skia,

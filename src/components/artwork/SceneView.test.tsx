@@ -12,11 +12,17 @@ const VESSEL_SCENE = {
 const ARC_SCENE = { kind: "arc", arc: "stern", color: "yellow", hiddenProperty: "angle" };
 const NAVIGATION = { isFocused: () => true, addListener: () => jest.fn() };
 
-const ScreenWrapper = ({ children }) => (
-  <NavigationContext value={NAVIGATION}>{children}</NavigationContext>
-);
-const advanceTime = () => act(() => jest.advanceTimersByTimeAsync(500));
-const getValueText = () => screen.getByRole("adjustable").props["aria-valuetext"];
+function ScreenWrapper({ children }) {
+  return <NavigationContext value={NAVIGATION}>{children}</NavigationContext>;
+}
+
+function advanceTime() {
+  return act(() => jest.advanceTimersByTimeAsync(500));
+}
+
+function getValueText() {
+  return screen.getByRole("adjustable").props["aria-valuetext"];
+}
 
 async function renderScene(props) {
   jest.useFakeTimers();

@@ -18,8 +18,8 @@ import { TurnableView } from "./TurnableView";
 import { useLayoutSize } from "./useLayoutSize";
 import { VesselLabels } from "./VesselLabels";
 
-const FADE_IN_MILLISECONDS = 200;
-const REVEAL_MILLISECONDS = 360;
+const FADE_IN_MS = 200;
+const REVEAL_MS = 360;
 /** Below this height, the text over the picture is smaller. */
 const COMPACT_HEIGHT = 270;
 
@@ -79,11 +79,10 @@ interface SceneViewProps {
   isRevealed: boolean;
   /** The chip before the answer, such as "Seen from ahead". */
   label?: string;
-  className?: string;
 }
 
 /** The artwork of a card. It fills its parent, and keeps one canvas from card to card. */
-export function SceneView({ scene, isRevealed, label, className }: SceneViewProps): ReactElement {
+export function SceneView({ scene, isRevealed, label }: SceneViewProps): ReactElement {
   const { key, preparedScene, initialDegrees, bearing, reveal, opacity } = useSceneState(
     scene,
     isRevealed
@@ -93,12 +92,12 @@ export function SceneView({ scene, isRevealed, label, className }: SceneViewProp
   const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.value }));
 
   useEffect(() => {
-    opacity.value = withTiming(1, { duration: FADE_IN_MILLISECONDS });
+    opacity.value = withTiming(1, { duration: FADE_IN_MS });
   }, [opacity]);
 
   useEffect(() => {
     if (isRevealed) {
-      reveal.value = withTiming(1, { duration: REVEAL_MILLISECONDS });
+      reveal.value = withTiming(1, { duration: REVEAL_MS });
     }
   }, [isRevealed, reveal]);
 
@@ -108,7 +107,6 @@ export function SceneView({ scene, isRevealed, label, className }: SceneViewProp
   return (
     <TurnableView
       bearing={bearing}
-      className={className}
       describeBearing={describeBearing}
       description={[label, describeScene(scene)].filter(Boolean).join(". ")}
       isTurnable={isRevealed && scene.kind === "vessel"}

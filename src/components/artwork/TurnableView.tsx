@@ -15,7 +15,6 @@ interface TurnableViewProps {
   /** The screen-reader text while the picture cannot be turned. */
   description?: string;
   onLayout: (event: LayoutChangeEvent) => void;
-  className?: string;
   children: ReactNode;
 }
 
@@ -26,7 +25,6 @@ export function TurnableView({
   describeBearing,
   description,
   onLayout,
-  className = "",
   children,
 }: TurnableViewProps): ReactElement {
   const adjustableProps = useAdjustableBearing(bearing, describeBearing);
@@ -59,7 +57,7 @@ export function TurnableView({
     <GestureDetector gesture={pan} touchAction="pan-y">
       <View
         {...accessibilityProps}
-        className={`flex-1 overflow-hidden rounded-artwork bg-night ${className}`}
+        className="flex-1 overflow-hidden rounded-artwork bg-night"
         collapsable={false}
         onLayout={onLayout}
         testID="artwork"

@@ -5,18 +5,17 @@ import { prepareVessel } from "@/lib/artwork/prepare-vessel";
 import { describeScene } from "@/lib/colregs/describe";
 import type { Configuration } from "@/lib/colregs/types";
 import { BearingChip } from "./BearingChip";
-import type { Lighting } from "./drawing/palette";
+import { getTimeOfDay, type Lighting } from "./drawing/palette";
 import { type PreparedScene, SceneCanvas } from "./SceneCanvas";
 import { TurnableView } from "./TurnableView";
 import { useLayoutSize } from "./useLayoutSize";
 
-const REVEAL_MILLISECONDS = 300;
+const REVEAL_MS = 300;
 
 interface VesselArtworkProps {
   configuration: Configuration;
   bearing: SharedValue<number>;
   lighting: Lighting;
-  className?: string;
 }
 
 /** A vessel to turn, with her bearing chip. It fills its parent. At night she shows only lights. */
@@ -24,10 +23,9 @@ export function VesselArtwork({
   configuration,
   bearing,
   lighting,
-  className,
 }: VesselArtworkProps): ReactElement {
   const [size, updateSize] = useLayoutSize();
-  const timeOfDay = lighting === "day" ? "day" : "night";
+  const timeOfDay = getTimeOfDay(lighting);
   const scene = useMemo(
     (): PreparedScene => ({
       kind: "vessel",
@@ -41,7 +39,7 @@ export function VesselArtwork({
   const reveal = useSharedValue(targetReveal);
 
   useEffect(() => {
-    reveal.value = withTiming(targetReveal, { duration: REVEAL_MILLISECONDS });
+    reveal.value = withTiming(targetReveal, { duration: REVEAL_MS });
   }, [reveal, targetReveal]);
 
   const describeBearing = (bearingDegrees: number): string =>
@@ -50,7 +48,6 @@ export function VesselArtwork({
   return (
     <TurnableView
       bearing={bearing}
-      className={className}
       describeBearing={describeBearing}
       isTurnable
       onLayout={updateSize}

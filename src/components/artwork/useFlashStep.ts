@@ -10,7 +10,7 @@ import {
   withRepeat,
   withTiming,
 } from "react-native-reanimated";
-import { FLASH_CYCLE_MILLISECONDS, FLASH_STEP_COUNT } from "@/lib/colregs/flashing";
+import { FLASH_CYCLE_MS, FLASH_STEP_COUNT } from "@/lib/colregs/flashing";
 
 /**
  * The step of the flash cycle. It is null, and nothing animates, when `hasFlashingLight` is false,
@@ -28,7 +28,7 @@ export function useFlashStep(hasFlashingLight: boolean): DerivedValue<number | n
     }
     progress.value = 0;
     progress.value = withRepeat(
-      withTiming(FLASH_STEP_COUNT, { duration: FLASH_CYCLE_MILLISECONDS, easing: Easing.linear }),
+      withTiming(FLASH_STEP_COUNT, { duration: FLASH_CYCLE_MS, easing: Easing.linear }),
       -1
     );
     return () => cancelAnimation(progress);

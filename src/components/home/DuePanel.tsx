@@ -9,6 +9,9 @@ import type { SessionKind } from "@/lib/store/session";
 import type { DueCounts } from "@/lib/study/session-queue";
 import { formatCount } from "@/lib/terms/format-count";
 
+/** Larger text would run across the ship. */
+const MAX_CAPTION_SCALE = 1.3;
+
 interface DuePanelProps {
   dueCounts: DueCounts;
   onStart: (kind: SessionKind) => void;
@@ -39,10 +42,10 @@ export function DuePanel({ dueCounts, onStart }: DuePanelProps): ReactElement {
         <Text tone="night-foreground" variant="display">
           {dueCount}
         </Text>
-        <Text tone="night-foreground" variant="strong">
+        <Text maxFontSizeMultiplier={MAX_CAPTION_SCALE} tone="night-foreground" variant="strong">
           {dueLabel}
         </Text>
-        <Text tone="night-muted" variant="caption">
+        <Text maxFontSizeMultiplier={MAX_CAPTION_SCALE} tone="night-muted" variant="caption">
           {breakdown}
         </Text>
       </View>

@@ -33,7 +33,7 @@ function UnmemoizedQuestionArtwork({
     >
       <SceneView
         isRevealed={isRevealed}
-        label={card.layer === 4 && card.bearing ? BEARING_LABELS[card.bearing] : undefined}
+        label={card.bearing ? BEARING_LABELS[card.bearing] : undefined}
         scene={scene}
       />
     </View>

@@ -2,14 +2,12 @@ import CircleCheck from "lucide-react-native/icons/circle-check";
 import CircleX from "lucide-react-native/icons/circle-x";
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { SceneThumbnail } from "@/components/artwork/SceneThumbnail";
+import { DescribedThumbnail } from "@/components/artwork/DescribedThumbnail";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { useTerms } from "@/hooks/useTerms";
 import { getComparisonScene } from "@/lib/cards/compare";
 import type { Question } from "@/lib/cards/question";
-import { describeScene } from "@/lib/colregs/describe";
-import type { Scene } from "@/lib/colregs/types";
 
 const COLUMN_GAP = 12;
 
@@ -34,14 +32,6 @@ function AnswerCaption({ termKey, isCorrect }: AnswerCaptionProps): ReactElement
   );
 }
 
-function ScenePicture({ scene, size }: { scene: Scene; size: number }): ReactElement {
-  return (
-    <View accessible aria-label={describeScene(scene)} role="img" testID="comparison-picture">
-      <SceneThumbnail height={size} isRevealed scene={scene} width={size} />
-    </View>
-  );
-}
-
 interface SceneComparisonProps {
   question: Question;
   selectedKey: string;
@@ -59,15 +49,20 @@ export function SceneComparison({
 }: SceneComparisonProps): ReactElement {
   const selectedScene = getComparisonScene(scene, selectedKey);
   const pictureSize = Math.floor((width - COLUMN_GAP) / 2);
+  const pictureProps = { width: pictureSize, height: pictureSize, isRevealed: true };
   const rightCaption = <AnswerCaption isCorrect termKey={card.answerTermKey} />;
   return (
     <View className="flex-row" style={{ gap: COLUMN_GAP }}>
       <View className="flex-1 gap-2">
-        <ScenePicture scene={scene} size={pictureSize} />
+        <DescribedThumbnail {...pictureProps} scene={scene} />
         {selectedScene && rightCaption}
       </View>
       <View className="flex-1 gap-2">
-        {selectedScene ? <ScenePicture scene={selectedScene} size={pictureSize} /> : rightCaption}
+        {selectedScene ? (
+          <DescribedThumbnail {...pictureProps} scene={selectedScene} />
+        ) : (
+          rightCaption
+        )}
         <AnswerCaption isCorrect={false} termKey={selectedKey} />
       </View>
     </View>

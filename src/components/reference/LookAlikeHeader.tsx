@@ -1,12 +1,11 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { SceneThumbnail } from "@/components/artwork/SceneThumbnail";
+import { DescribedThumbnail } from "@/components/artwork/DescribedThumbnail";
 import { Surface } from "@/components/ui/surface";
 import { Text } from "@/components/ui/text";
 import { getVessel } from "@/content/vessels";
 import { useIsCompact } from "@/hooks/useIsCompact";
 import { useTerms } from "@/hooks/useTerms";
-import { describeScene } from "@/lib/colregs/describe";
 import type { VesselScene } from "@/lib/colregs/types";
 import { formatBearing } from "@/lib/colregs/visibility";
 
@@ -20,9 +19,7 @@ export function LookAlikeHeader({ scene }: { scene: VesselScene }): ReactElement
   const isCompact = useIsCompact(SIDE_BY_SIDE_MIN_WIDTH);
   return (
     <Surface className={`mt-1 gap-3 p-4 ${isCompact ? "items-start" : "flex-row items-center"}`}>
-      <View accessible aria-label={describeScene(scene)} role="img">
-        <SceneThumbnail height={THUMBNAIL_SIZE} scene={scene} width={THUMBNAIL_SIZE} />
-      </View>
+      <DescribedThumbnail height={THUMBNAIL_SIZE} scene={scene} width={THUMBNAIL_SIZE} />
       <View accessible className="shrink gap-0.5">
         <Text variant="strong">{formatText(getVessel(scene.configurationId).name)}</Text>
         <Text tone="muted-foreground" variant="caption">

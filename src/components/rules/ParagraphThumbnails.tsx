@@ -1,8 +1,7 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { SceneThumbnail } from "@/components/artwork/SceneThumbnail";
+import { DescribedThumbnail } from "@/components/artwork/DescribedThumbnail";
 import { getConfiguration } from "@/content/configurations";
-import { describeScene } from "@/lib/colregs/describe";
 import type { TimeOfDay, VesselScene } from "@/lib/colregs/types";
 
 const THUMBNAIL_SIZE = 56;
@@ -14,18 +13,12 @@ export function ParagraphThumbnails({ scene }: { scene: VesselScene }): ReactEle
   return (
     <View className="flex-row gap-1.5">
       {timesOfDay.map((timeOfDay) => (
-        <View
-          accessible
-          aria-label={describeScene({ ...scene, timeOfDay })}
+        <DescribedThumbnail
+          height={THUMBNAIL_SIZE}
           key={timeOfDay}
-          role="img"
-        >
-          <SceneThumbnail
-            height={THUMBNAIL_SIZE}
-            scene={{ ...scene, timeOfDay }}
-            width={THUMBNAIL_SIZE}
-          />
-        </View>
+          scene={{ ...scene, timeOfDay }}
+          width={THUMBNAIL_SIZE}
+        />
       ))}
     </View>
   );

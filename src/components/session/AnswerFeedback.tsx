@@ -8,7 +8,7 @@ import { Text } from "@/components/ui/text";
 import { useTerms } from "@/hooks/useTerms";
 import { announceMessage } from "@/lib/announcements";
 import { getComparisonScene } from "@/lib/cards/compare";
-import { getCouldAlsoBe } from "@/lib/cards/look-alikes";
+import { getLookAlikeNames } from "@/lib/cards/look-alikes";
 import type { Question } from "@/lib/cards/question";
 import type { RulePanelReason } from "@/lib/study/session";
 import { CompareSheet } from "./CompareSheet";
@@ -39,7 +39,7 @@ export function AnswerFeedback({
   const isCorrect = selectedKey === card.answerTermKey;
   const verdict = isCorrect ? "Right." : "Wrong.";
   const explanation = getTerm(card.explanationKey);
-  const lookAlikeNames = getCouldAlsoBe(card, scene).map(formatText);
+  const lookAlikeNames = getLookAlikeNames(card, scene).map(formatText);
   const canCompare = !isCorrect && getComparisonScene(scene, selectedKey) !== null;
   const announcement = `${verdict} The answer is: ${getTerm(card.answerTermKey)}. ${explanation}`;
   useEffect(() => announceMessage(announcement), [announcement]);

@@ -20,6 +20,7 @@ export function CompareSheet({
   selectedKey,
   onClose,
 }: CompareSheetProps): ReactElement {
+  // A sheet spans the window, whatever the width of the screen under it.
   const { width } = useWindowDimensions();
   return (
     <Sheet isOpen={isOpen} onClose={onClose}>

@@ -4,6 +4,7 @@ import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 import { IconButton } from "./icon-button";
 import { Text } from "./text";
+import { TitleBlock } from "./title-block";
 
 interface HeaderProps {
   title: string;
@@ -18,16 +19,11 @@ export function TabHeader({
 }: HeaderProps & { subtitle?: string }): ReactElement {
   return (
     <View className="flex-row items-center gap-3 pt-3 pb-1">
-      <View className="flex-1">
+      <TitleBlock subtitle={subtitle}>
         <Text role="heading" variant="title">
           {title}
         </Text>
-        {subtitle ? (
-          <Text tone="muted-foreground" variant="caption">
-            {subtitle}
-          </Text>
-        ) : null}
-      </View>
+      </TitleBlock>
       {trailing}
     </View>
   );

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from "react";
 import { Pressable, type PressableProps, View } from "react-native";
 import { Icon } from "./icon";
 import { Text, type TextTone } from "./text";
+import { TitleBlock } from "./title-block";
 
 const ROW_CLASS_NAME = "min-h-14 flex-row items-center gap-3 px-4 py-3";
 
@@ -29,16 +30,11 @@ export function ListRow({
   const content = (
     <>
       {leading}
-      <View className="flex-1">
+      <TitleBlock subtitle={subtitle}>
         <Text tone={tone} variant="strong">
           {title}
         </Text>
-        {subtitle ? (
-          <Text tone="muted-foreground" variant="caption">
-            {subtitle}
-          </Text>
-        ) : null}
-      </View>
+      </TitleBlock>
       {trailing}
       {(hasChevron ?? props.onPress) && (
         <Icon icon={ChevronRight} size={18} tone="muted-foreground" />

@@ -6,17 +6,21 @@ import { type Display, defineConfiguration } from "./define-configuration";
 import { createAnchoredStack, createAnchorLights, createLight } from "./lights";
 import { createAnchorBall, createShapeStack } from "./shapes";
 
-const showAtAnchor = (hull: Hull): Display => ({
-  lights: createAnchorLights(hull),
-  shapes: [createAnchorBall(hull)],
-  scenery: ["anchor-cable"],
-});
+function showAtAnchor(hull: Hull): Display {
+  return {
+    lights: createAnchorLights(hull),
+    shapes: [createAnchorBall(hull)],
+    scenery: ["anchor-cable"],
+  };
+}
 
-const showAground = (hull: Hull): Display => ({
-  lights: createAnchoredStack(hull, ["red", "red"]),
-  shapes: createShapeStack(hull, ["ball", "ball", "ball"]),
-  scenery: ["rocks"],
-});
+function showAground(hull: Hull): Display {
+  return {
+    lights: createAnchoredStack(hull, ["red", "red"]),
+    shapes: createShapeStack(hull, ["ball", "ball", "ball"]),
+    scenery: ["rocks"],
+  };
+}
 
 export const ANCHORED_CONFIGURATIONS: readonly Configuration[] = [
   defineConfiguration("anchored-under-50m", "30(b)", WORKBOAT, (hull) => ({

@@ -46,11 +46,25 @@ function findViolations(isApplicable, isSatisfied) {
   return vessels.filter((vessel) => !isSatisfied(vessel)).map(({ id }) => id);
 }
 
-const getGaps = (stack) => stack.slice(1).map((item, index) => stack[index].z - item.z);
-const isAtLeast = (value, minimum) => value >= minimum - TOLERANCE;
-const getHorizontalDistance = (first, second) => Math.hypot(first.x - second.x, first.y - second.y);
-const isLargePowerVessel = ({ forward, hull }) => forward && hull.length >= 20;
-const isDredger = ({ id }) => id.startsWith("dredging");
+function getGaps(stack) {
+  return stack.slice(1).map((item, index) => stack[index].z - item.z);
+}
+
+function isAtLeast(value, minimum) {
+  return value >= minimum - TOLERANCE;
+}
+
+function getHorizontalDistance(first, second) {
+  return Math.hypot(first.x - second.x, first.y - second.y);
+}
+
+function isLargePowerVessel({ forward, hull }) {
+  return forward && hull.length >= 20;
+}
+
+function isDredger({ id }) {
+  return id.startsWith("dredging");
+}
 
 it.each([
   [

@@ -5,10 +5,12 @@ import { type Display, defineConfiguration } from "./define-configuration";
 import { createPowerLights, createStack } from "./lights";
 import { createShapeStack } from "./shapes";
 
-const showConstrained = (hull: Hull): Display => ({
-  lights: createPowerLights(hull, { signal: createStack(hull, ["red", "red", "red"]) }),
-  shapes: createShapeStack(hull, ["cylinder"]),
-});
+function showConstrained(hull: Hull): Display {
+  return {
+    lights: createPowerLights(hull, { signal: createStack(hull, ["red", "red", "red"]) }),
+    shapes: createShapeStack(hull, ["cylinder"]),
+  };
+}
 
 export const CONSTRAINED_BY_DRAFT_CONFIGURATIONS: readonly Configuration[] = [
   defineConfiguration("constrained-by-draft-under-50m", "28", SMALL_TANKER, showConstrained),

@@ -11,9 +11,8 @@ const PORT: Side = -1;
 const STARBOARD: Side = 1;
 
 /** Annex I 4(b): the side pairs hang from the ends of a yard, below the restricted signal. */
-const showStopped =
-  (obstructedSide: Side) =>
-  (hull: Hull): Display => {
+function showStopped(obstructedSide: Side) {
+  return (hull: Hull): Display => {
     const y = obstructedSide * hull.breadth * 0.6;
     const lowestLight = { x: hull.signal.x, z: hull.signal.z - 1.35 * hull.stackSpacing };
 
@@ -30,13 +29,14 @@ const showStopped =
       ],
     };
   };
+}
 
-const showMakingWay =
-  (obstructedSide: Side) =>
-  (hull: Hull): Display => {
+function showMakingWay(obstructedSide: Side) {
+  return (hull: Hull): Display => {
     const { lights, shapes } = showStopped(obstructedSide)(hull);
     return { lights: createPowerLights(hull, { signal: lights }), shapes };
   };
+}
 
 export const DREDGING_CONFIGURATIONS: readonly Configuration[] = [
   defineConfiguration("dredging-stopped-obstruction-port", "27(d)", DREDGER, showStopped(PORT)),

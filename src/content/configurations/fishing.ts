@@ -9,42 +9,53 @@ import { createShapeStack } from "./shapes";
 const OUTLYING_GEAR: Position = { x: FISHING_BOAT.signal.x, y: 4.6, z: 9.6 };
 
 /** Annex II 1: a pair below the Rule 26 lights, on its own mast so that the signals stay apart. */
-const createLowerPair = (hull: Hull, colors: LightColor[]): Light[] =>
-  createStack(hull, colors, {
+function createLowerPair(hull: Hull, colors: LightColor[]): Light[] {
+  return createStack(hull, colors, {
     x: hull.signal.x + hull.length * 0.17,
     z: hull.signal.z - 2.7 * hull.stackSpacing,
   });
+}
 
-const createPurseSeineLights = (hull: Hull): Light[] =>
-  createLowerPair(hull, ["yellow", "yellow"]).map((light, index) => ({
+function createPurseSeineLights(hull: Hull): Light[] {
+  return createLowerPair(hull, ["yellow", "yellow"]).map((light, index) => ({
     ...light,
     isFlashing: true,
     alternatePhase: index === 0 ? 0 : 1,
   }));
+}
 
-const createCones = (hull: Hull): Shape[] => createShapeStack(hull, ["cone-down", "cone-up"]);
+function createCones(hull: Hull): Shape[] {
+  return createShapeStack(hull, ["cone-down", "cone-up"]);
+}
 
-const showTrawling = (hull: Hull, otherLights: Light[] = []): Display => ({
-  lights: [
-    ...(hull.length >= 50 ? createMastheadLights(hull, { hasAfterLight: false }) : []),
-    ...createStack(hull, ["green", "white"]),
-    ...otherLights,
-  ],
-  shapes: createCones(hull),
-});
+function showTrawling(hull: Hull, otherLights: Light[] = []): Display {
+  return {
+    lights: [
+      ...(hull.length >= 50 ? createMastheadLights(hull, { hasAfterLight: false }) : []),
+      ...createStack(hull, ["green", "white"]),
+      ...otherLights,
+    ],
+    shapes: createCones(hull),
+  };
+}
 
-const showTrawlingWithWay = (hull: Hull, otherLights: Light[] = []): Display =>
-  showTrawling(hull, [...otherLights, ...createSideAndSternLights(hull)]);
+function showTrawlingWithWay(hull: Hull, otherLights: Light[] = []): Display {
+  return showTrawling(hull, [...otherLights, ...createSideAndSternLights(hull)]);
+}
 
-const showFishing = (hull: Hull, otherLights: Light[] = []): Display => ({
-  lights: [...createStack(hull, ["red", "white"]), ...otherLights],
-  shapes: createCones(hull),
-});
+function showFishing(hull: Hull, otherLights: Light[] = []): Display {
+  return {
+    lights: [...createStack(hull, ["red", "white"]), ...otherLights],
+    shapes: createCones(hull),
+  };
+}
 
-const showOutlyingGear = (hull: Hull, otherLights: Light[] = []): Display => ({
-  ...showFishing(hull, [createLight("white", "all-round", OUTLYING_GEAR), ...otherLights]),
-  shapes: [...createCones(hull), { kind: "cone-up", ...OUTLYING_GEAR }],
-});
+function showOutlyingGear(hull: Hull, otherLights: Light[] = []): Display {
+  return {
+    ...showFishing(hull, [createLight("white", "all-round", OUTLYING_GEAR), ...otherLights]),
+    shapes: [...createCones(hull), { kind: "cone-up", ...OUTLYING_GEAR }],
+  };
+}
 
 export const FISHING_CONFIGURATIONS: readonly Configuration[] = [
   defineConfiguration("trawling-under-50m-making-way", "26(b)", TRAWLER, showTrawlingWithWay),

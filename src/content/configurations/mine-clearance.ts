@@ -16,22 +16,28 @@ function getSignalPositions(hull: Hull): Position[] {
   ];
 }
 
-const createGreenLights = (hull: Hull): Light[] =>
-  getSignalPositions(hull).map((position) => createLight("green", "all-round", position));
+function createGreenLights(hull: Hull): Light[] {
+  return getSignalPositions(hull).map((position) => createLight("green", "all-round", position));
+}
 
-const createBalls = (hull: Hull): Shape[] =>
-  getSignalPositions(hull).map((position) => ({ kind: "ball", ...position }));
+function createBalls(hull: Hull): Shape[] {
+  return getSignalPositions(hull).map((position) => ({ kind: "ball", ...position }));
+}
 
-const showUnderway = (hull: Hull): Display => ({
-  lights: createPowerLights(hull, { signal: createGreenLights(hull) }),
-  shapes: createBalls(hull),
-});
+function showUnderway(hull: Hull): Display {
+  return {
+    lights: createPowerLights(hull, { signal: createGreenLights(hull) }),
+    shapes: createBalls(hull),
+  };
+}
 
-const showAtAnchor = (hull: Hull): Display => ({
-  lights: [...createGreenLights(hull), ...createAnchorLights(hull)],
-  shapes: [...createBalls(hull), createAnchorBall(hull)],
-  scenery: ["anchor-cable"],
-});
+function showAtAnchor(hull: Hull): Display {
+  return {
+    lights: [...createGreenLights(hull), ...createAnchorLights(hull)],
+    shapes: [...createBalls(hull), createAnchorBall(hull)],
+    scenery: ["anchor-cable"],
+  };
+}
 
 export const MINE_CLEARANCE_CONFIGURATIONS: readonly Configuration[] = [
   defineConfiguration("mine-clearance-under-50m", "27(f)", MINEHUNTER, showUnderway),

@@ -5,11 +5,13 @@ import { type Display, defineConfiguration } from "./define-configuration";
 import { createAnchoredStack, createSideAndSternLights, createStack } from "./lights";
 import { createAnchorBall } from "./shapes";
 
-const showAtAnchor = (hull: Hull): Display => ({
-  lights: createAnchoredStack(hull, ["white", "red"]),
-  shapes: [createAnchorBall(hull)],
-  scenery: ["anchor-cable"],
-});
+function showAtAnchor(hull: Hull): Display {
+  return {
+    lights: createAnchoredStack(hull, ["white", "red"]),
+    shapes: [createAnchorBall(hull)],
+    scenery: ["anchor-cable"],
+  };
+}
 
 export const PILOT_CONFIGURATIONS: readonly Configuration[] = [
   defineConfiguration("pilot-underway", "29(a)", PILOT_BOAT, (hull) => ({

@@ -27,13 +27,15 @@ import {
   createSternlight,
 } from "./lights";
 
-const showPowerDriven = (hull: Hull): Display => ({ lights: createPowerLights(hull) });
+function showPowerDriven(hull: Hull): Display {
+  return { lights: createPowerLights(hull) };
+}
 
-const showBeacon =
-  (color: LightColor) =>
-  (hull: Hull): Display => ({
+function showBeacon(color: LightColor) {
+  return (hull: Hull): Display => ({
     lights: createPowerLights(hull, { signal: [createBeacon(hull, color)] }),
   });
+}
 
 export const POWER_DRIVEN_CONFIGURATIONS: readonly Configuration[] = [
   defineConfiguration("power-under-50m", "23(a)", WORKBOAT, showPowerDriven),

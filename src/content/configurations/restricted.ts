@@ -9,16 +9,20 @@ import { createAnchorBall, createRestrictedShapes, createShapeStack } from "./sh
 
 const COLORS: readonly LightColor[] = ["red", "white", "red"];
 
-const showMakingWay = (hull: Hull): Display => ({
-  lights: createPowerLights(hull, { signal: createStack(hull, COLORS) }),
-  shapes: createRestrictedShapes(hull),
-});
+function showMakingWay(hull: Hull): Display {
+  return {
+    lights: createPowerLights(hull, { signal: createStack(hull, COLORS) }),
+    shapes: createRestrictedShapes(hull),
+  };
+}
 
-const showAtAnchor = (hull: Hull): Display => ({
-  lights: createAnchoredStack(hull, COLORS),
-  shapes: [...createRestrictedShapes(hull), createAnchorBall(hull)],
-  scenery: ["anchor-cable"],
-});
+function showAtAnchor(hull: Hull): Display {
+  return {
+    lights: createAnchoredStack(hull, COLORS),
+    shapes: [...createRestrictedShapes(hull), createAnchorBall(hull)],
+    scenery: ["anchor-cable"],
+  };
+}
 
 export const RESTRICTED_CONFIGURATIONS: readonly Configuration[] = [
   defineConfiguration("restricted-stopped", "27(b)", WORKBOAT, (hull) => ({

@@ -13,8 +13,13 @@ import { createShapeStack } from "./shapes";
 
 const YACHT_MASTHEAD = { x: YACHT.signal.x, z: 15.6 };
 
-const showSailing = (hull: Hull): Display => ({ lights: createSideAndSternLights(hull) });
-const showTorch = (hull: Hull): Display => ({ lights: createStack(hull, ["white"]) });
+function showSailing(hull: Hull): Display {
+  return { lights: createSideAndSternLights(hull) };
+}
+
+function showTorch(hull: Hull): Display {
+  return { lights: createStack(hull, ["white"]) };
+}
 
 export const SAILING_CONFIGURATIONS: readonly Configuration[] = [
   defineConfiguration("sailing", "25(a)", YACHT, showSailing),

@@ -11,19 +11,24 @@ import { type Display, defineConfiguration } from "./define-configuration";
 import { createLight, createSideAndSternLights, createSidelights } from "./lights";
 import { createShapeStack } from "./shapes";
 
-const createWhiteLight = (hull: Hull, position: Partial<Position>): Light =>
-  createLight("white", "all-round", { ...hull.stern, ...position });
+function createWhiteLight(hull: Hull, position: Partial<Position>): Light {
+  return createLight("white", "all-round", { ...hull.stern, ...position });
+}
 
-const createEndLights = (hull: Hull): Light[] => [
-  createWhiteLight(hull, { x: -hull.stern.x }),
-  createWhiteLight(hull, { x: hull.stern.x }),
-];
+function createEndLights(hull: Hull): Light[] {
+  return [
+    createWhiteLight(hull, { x: -hull.stern.x }),
+    createWhiteLight(hull, { x: hull.stern.x }),
+  ];
+}
 
-const showSubmergedTow = (hull: Hull, lights: Light[]): Display => ({
-  lights,
-  shapes: createShapeStack(hull, ["diamond"]),
-  scenery: ["towline"],
-});
+function showSubmergedTow(hull: Hull, lights: Light[]): Display {
+  return {
+    lights,
+    shapes: createShapeStack(hull, ["diamond"]),
+    scenery: ["towline"],
+  };
+}
 
 export const TOWED_CONFIGURATIONS: readonly Configuration[] = [
   defineConfiguration("towed-short-tow", "24(e)", BARGE, (hull) => ({

@@ -8,46 +8,57 @@ import { createRestrictedShapes, createShapeStack } from "./shapes";
 const SHORT_TOW: Companion = { configurationId: "towed-short-tow", placement: "tow-astern" };
 const LONG_TOW: Companion = { configurationId: "towed-long-tow", placement: "tow-astern" };
 
-const createTugLights = (hull: Hull, forwardCount: number, signal: Light[] = []): Light[] => [
-  ...createPowerLights(hull, { forwardCount, signal }),
-  createTowingLight(hull),
-];
+function createTugLights(hull: Hull, forwardCount: number, signal: Light[] = []): Light[] {
+  return [...createPowerLights(hull, { forwardCount, signal }), createTowingLight(hull)];
+}
 
-const showShortTow = (hull: Hull): Display => ({
-  lights: createTugLights(hull, 2),
-  companion: SHORT_TOW,
-});
+function showShortTow(hull: Hull): Display {
+  return {
+    lights: createTugLights(hull, 2),
+    companion: SHORT_TOW,
+  };
+}
 
-const showLongTow = (hull: Hull): Display => ({
-  lights: createTugLights(hull, 3),
-  shapes: createShapeStack(hull, ["diamond"]),
-  companion: LONG_TOW,
-});
+function showLongTow(hull: Hull): Display {
+  return {
+    lights: createTugLights(hull, 3),
+    shapes: createShapeStack(hull, ["diamond"]),
+    companion: LONG_TOW,
+  };
+}
 
-const showRestrictedShortTow = (hull: Hull): Display => ({
-  lights: createTugLights(hull, 2, createStack(hull, ["red", "white", "red"])),
-  shapes: createRestrictedShapes(hull),
-  companion: SHORT_TOW,
-});
+function showRestrictedShortTow(hull: Hull): Display {
+  return {
+    lights: createTugLights(hull, 2, createStack(hull, ["red", "white", "red"])),
+    shapes: createRestrictedShapes(hull),
+    companion: SHORT_TOW,
+  };
+}
 
-const showRestrictedLongTow = (hull: Hull): Display => ({
-  lights: createTugLights(hull, 3, createStack(hull, ["red", "white", "red"])),
-  shapes: [
-    ...createRestrictedShapes(hull),
-    ...createShapeStack(hull, ["diamond"], { x: hull.mainmast?.x ?? -hull.length / 4 }),
-  ],
-  companion: LONG_TOW,
-});
+function showRestrictedLongTow(hull: Hull): Display {
+  return {
+    lights: createTugLights(hull, 3, createStack(hull, ["red", "white", "red"])),
+    shapes: [
+      ...createRestrictedShapes(hull),
+      ...createShapeStack(hull, ["diamond"], { x: hull.mainmast?.x ?? -hull.length / 4 }),
+    ],
+    companion: LONG_TOW,
+  };
+}
 
-const showPushing = (hull: Hull): Display => ({
-  lights: createPowerLights(hull, { forwardCount: 2 }),
-  companion: { configurationId: "pushed-ahead", placement: "tow-ahead" },
-});
+function showPushing(hull: Hull): Display {
+  return {
+    lights: createPowerLights(hull, { forwardCount: 2 }),
+    companion: { configurationId: "pushed-ahead", placement: "tow-ahead" },
+  };
+}
 
-const showTowingAlongside = (hull: Hull): Display => ({
-  lights: createPowerLights(hull, { forwardCount: 2 }),
-  companion: { configurationId: "towed-alongside", placement: "tow-alongside" },
-});
+function showTowingAlongside(hull: Hull): Display {
+  return {
+    lights: createPowerLights(hull, { forwardCount: 2 }),
+    companion: { configurationId: "towed-alongside", placement: "tow-alongside" },
+  };
+}
 
 export const TOWING_CONFIGURATIONS: readonly Configuration[] = [
   defineConfiguration("towing-under-50m-short-tow", "24(a)", TUG, showShortTow),

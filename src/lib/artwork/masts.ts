@@ -16,7 +16,9 @@ export interface Mount {
   z: Range;
 }
 
-const isOnYard = ({ y, z }: Mount): boolean => y !== 0 && z[1] > LOWEST_YARD_HEIGHT;
+function isOnYard({ y, z }: Mount): boolean {
+  return y !== 0 && z[1] > LOWEST_YARD_HEIGHT;
+}
 
 function mergeMounts(mounts: readonly Mount[]): Mount[] {
   const mountsByKey = new Map<string, Mount>();

@@ -5,7 +5,9 @@ import { createRevealedModel, createUnrevealedModel } from "./vessel-model";
 
 const REACH_UNITS = 6;
 
-const getFaces = (model) => model.parts.flatMap((part) => part.faces);
+function getFaces(model) {
+  return model.parts.flatMap((part) => part.faces);
+}
 
 /** Whether a polygon or a single line of `model` comes within reach of `position`. */
 function isSupported(model, position) {

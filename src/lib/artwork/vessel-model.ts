@@ -69,8 +69,13 @@ function createRiggedModel(
   };
 }
 
-const getHalfLength = (hull: Hull): number => (hull.length * hull.scale.x) / 2;
-const getHalfBreadth = (hull: Hull): number => (hull.breadth * hull.scale.y) / 2;
+function getHalfLength(hull: Hull): number {
+  return (hull.length * hull.scale.x) / 2;
+}
+
+function getHalfBreadth(hull: Hull): number {
+  return (hull.breadth * hull.scale.y) / 2;
+}
 
 /** Where the companion of `configuration` lies, from the point that the vessel turns about. */
 export function getCompanionPlacement(

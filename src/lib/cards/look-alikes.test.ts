@@ -1,9 +1,9 @@
 import { CARDS, getCard } from "@/content/cards";
-import { getCouldAlsoBe } from "./look-alikes";
+import { getLookAlikeNames } from "./look-alikes";
 import { getCardThumbnailScene } from "./scenes";
 
 function getNames(cardId) {
-  return getCouldAlsoBe(getCard(cardId), getCardThumbnailScene(getCard(cardId)));
+  return getLookAlikeNames(getCard(cardId), getCardThumbnailScene(getCard(cardId)));
 }
 
 it("names a different vessel with the same lights", () => {

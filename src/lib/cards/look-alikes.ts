@@ -44,7 +44,7 @@ function getLookAlikeName(lookAlike: VesselScene, scene: VesselScene): string {
  * Returns name templates for the most common vessels that show the same picture and that the
  * card's answer does not name.
  */
-export function getCouldAlsoBe(card: Card, scene: Scene): string[] {
+export function getLookAlikeNames(card: Card, scene: Scene): string[] {
   const answerFilter = getOptionFilter(card.answerTermKey);
   if (scene.kind === "arc" || !answerFilter) {
     return [];

@@ -1,16 +1,17 @@
 import { getConfiguration } from "@/content/configurations";
-import { FLASH_CYCLE_MILLISECONDS, FLASH_STEP_COUNT, isLit } from "./flashing";
+import { FLASH_CYCLE_MS, FLASH_STEP_COUNT, isLit } from "./flashing";
 
-const getPatterns = (configurationId) =>
-  getConfiguration(configurationId)
+function getPatterns(configurationId) {
+  return getConfiguration(configurationId)
     .lights.filter((light) => light.isFlashing)
     .map((light) =>
       Array.from({ length: FLASH_STEP_COUNT }, (_, step) => Number(isLit(light, step))).join("")
     );
+}
 
 it("flashes a beacon 120 times a minute", () => {
   const [pattern] = getPatterns("air-cushion-under-50m");
-  expect((pattern.match(/10/g).length * 60_000) / FLASH_CYCLE_MILLISECONDS).toBe(120);
+  expect((pattern.match(/10/g).length * 60_000) / FLASH_CYCLE_MS).toBe(120);
 });
 
 it("alternates a purse seiner's yellows, each lit for half of the two-second cycle", () => {

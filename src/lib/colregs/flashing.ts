@@ -1,7 +1,7 @@
 import type { Light } from "./types";
 
 /** One cycle holds four flashes, which is 120 a minute (Rule 21(f)), and one alternation. */
-export const FLASH_CYCLE_MILLISECONDS = 2000;
+export const FLASH_CYCLE_MS = 2000;
 export const FLASH_STEP_COUNT = 8;
 
 /** Whether `light` is on during step `flashStep`, from 0 to `FLASH_STEP_COUNT` - 1, of a cycle. */

@@ -1,8 +1,9 @@
 import { CONFIGURATIONS, getConfiguration } from "@/content/configurations";
 import { isLegibleBearing } from "./legibility";
 
-const findIllegibleIds = (isLegible) =>
-  CONFIGURATIONS.filter((configuration) => !isLegible(configuration)).map(({ id }) => id);
+function findIllegibleIds(isLegible) {
+  return CONFIGURATIONS.filter((configuration) => !isLegible(configuration)).map(({ id }) => id);
+}
 
 it("allows every vessel from dead ahead at night", () => {
   expect(findIllegibleIds((configuration) => isLegibleBearing(configuration, "night", 0))).toEqual(

@@ -5,7 +5,7 @@ import { ARC_DEGREES, getAngleFromBow, isSidelight, SIDELIGHT_OVERLAP_DEGREES } 
 /** Annex I 9(a)(ii): a light may fade within 5° of the limit of its arc. */
 const CUT_OFF_MARGIN_DEGREES = 5;
 /** The least space between two lights or shapes, in points. */
-const MINIMUM_GAP = 2;
+const MIN_GAP = 2;
 /** A sidelight just under a stack needs this many times the usual horizontal distance. */
 const SIDELIGHT_CLEARANCE = 1.6;
 
@@ -36,7 +36,7 @@ function isAlignmentExpected(first: Position, second: Position, bearingDegrees: 
 function areLightsLegible(configuration: Configuration, bearingDegrees: number): boolean {
   const lights = projectLights(configuration, bearingDegrees, SMALLEST_CARD_SIZE);
   const hasConflict = hasPair(lights, (first, second) => {
-    const minimumDistance = first.radius + second.radius + MINIMUM_GAP;
+    const minimumDistance = first.radius + second.radius + MIN_GAP;
     const horizontalDistance = Math.abs(first.x - second.x);
     const distance = Math.hypot(horizontalDistance, first.y - second.y);
     if (isAlignmentExpected(first.light, second.light, bearingDegrees)) {
@@ -56,7 +56,7 @@ function areShapesLegible(configuration: Configuration, bearingDegrees: number):
   return !hasPair(shapes, (first, second) => {
     const horizontalGap = Math.abs(first.x - second.x) - first.width;
     const verticalGap = Math.abs(first.y - second.y) - (first.height + second.height) / 2;
-    const isSeparate = horizontalGap >= MINIMUM_GAP || verticalGap >= 2 * first.width;
+    const isSeparate = horizontalGap >= MIN_GAP || verticalGap >= 2 * first.width;
     return !(isSeparate || isInVerticalLine(first.shape, second.shape));
   });
 }

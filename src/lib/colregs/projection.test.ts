@@ -5,18 +5,20 @@ const CARD_SIZES = [SMALLEST_CARD_SIZE, { width: 358, height: 340 }, { width: 39
 const BEARINGS = Array.from({ length: 24 }, (_, index) => index * 15);
 const CHIP_BOTTOM = 38;
 
-const findLight = (configurationId, bearingDegrees, color) =>
-  projectLights(getConfiguration(configurationId), bearingDegrees, SMALLEST_CARD_SIZE).find(
+function findLight(configurationId, bearingDegrees, color) {
+  return projectLights(getConfiguration(configurationId), bearingDegrees, SMALLEST_CARD_SIZE).find(
     ({ light }) => light.color === color
   );
+}
 
 /** The id and bearing of each picture for which `isFaulty` is true. */
-const findPictures = (isFaulty) =>
-  CONFIGURATIONS.flatMap((configuration) =>
+function findPictures(isFaulty) {
+  return CONFIGURATIONS.flatMap((configuration) =>
     BEARINGS.filter((bearingDegrees) => isFaulty(configuration, bearingDegrees)).map(
       (bearingDegrees) => `${configuration.id} ${bearingDegrees}`
     )
   );
+}
 
 it.each([
   "power-under-50m",

@@ -16,9 +16,9 @@ const LEVEL_HEIGHT_UNITS = 110;
 
 const HORIZON_HEIGHT_UNITS = 34;
 const LIGHT_RADIUS_UNITS = 5.6;
-const MINIMUM_LIGHT_RADIUS = 3.5;
+const MIN_LIGHT_RADIUS = 3.5;
 /** The halves of a combined lantern are moved this far from the centerline, so that both show. */
-const MINIMUM_SIDELIGHT_OFFSET_UNITS = 7.6;
+const MIN_SIDELIGHT_OFFSET_UNITS = 7.6;
 /** The height of the label chip at the top of a card, with its margins. */
 const TOP_INSET = 46;
 
@@ -64,7 +64,7 @@ export interface ProjectedShape extends Point, Size {
 
 export function createFrame(
   placement: Omit<Frame, "horizonY" | "lightRadius">,
-  minimumLightRadius: number = MINIMUM_LIGHT_RADIUS
+  minimumLightRadius: number = MIN_LIGHT_RADIUS
 ): Frame {
   return {
     ...placement,
@@ -109,7 +109,7 @@ export function getLightDrawingPosition(configuration: Configuration, light: Lig
   if (!isSidelight(light)) {
     return position;
   }
-  const offset = Math.max(Math.abs(position.y), MINIMUM_SIDELIGHT_OFFSET_UNITS);
+  const offset = Math.max(Math.abs(position.y), MIN_SIDELIGHT_OFFSET_UNITS);
   return { ...position, y: Math.sign(position.y) * offset };
 }
 

@@ -1,9 +1,10 @@
 import { ARC_DEGREES, formatBearing, getBearingName, isArcVisible } from "./visibility";
 
-const getVisibleArcs = (bearingDegrees) =>
-  Object.keys(ARC_DEGREES).filter(
+function getVisibleArcs(bearingDegrees) {
+  return Object.keys(ARC_DEGREES).filter(
     (arc) => arc !== "all-round" && isArcVisible(arc, bearingDegrees)
   );
+}
 
 it.each([
   [0, ["masthead", "port", "starboard"]],

@@ -1,8 +1,9 @@
 import { createBlock } from "./block";
 import { getDrawOrders } from "./depth-order";
 
-const createBox = (overrides) =>
-  createBlock({ x: [0, 10], z: [0, 10], halfWidth: 5, color: "#ffffff", ...overrides });
+function createBox(overrides) {
+  return createBlock({ x: [0, 10], z: [0, 10], halfWidth: 5, color: "#ffffff", ...overrides });
+}
 
 it("draws the forward part last from the bow and first from the stern", () => {
   expect(getDrawOrders([createBox({ x: [20, 30] }), createBox()])).toEqual([

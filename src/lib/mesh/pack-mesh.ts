@@ -32,7 +32,7 @@ export interface PackedMesh {
 }
 
 /** Converts "#rrggbb" or "#rrggbbaa" to red, green, blue and alpha in [0, 1]. */
-export function parseColor(color: string): number[] {
+function parseColor(color: string): number[] {
   return [1, 3, 5, 7].map(
     (start) => Number.parseInt(color.slice(start, start + 2) || "ff", 16) / 255
   );

@@ -22,7 +22,7 @@ const LETTER_STROKES: Readonly<Record<string, string>> = {
 const DIGIT_PAIR = /\d\d/g;
 
 /** The point at height `z` that lies `fraction` of the way from the left edge to the right. */
-export function getPanelPoint({ left, right }: Panel, fraction: number, z: number): Vector {
+function getPanelPoint({ left, right }: Panel, fraction: number, z: number): Vector {
   const getEdgePoint = ([bottom, top]: Panel["left"]): Vector =>
     interpolateVectors(bottom, top, (z - bottom[2]) / (top[2] - bottom[2]));
   return interpolateVectors(getEdgePoint(left), getEdgePoint(right), fraction);

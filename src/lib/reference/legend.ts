@@ -1,4 +1,4 @@
-import { getLightAppearance, SHAPE_NAMES } from "@/lib/colregs/names";
+import { getLightAppearance, getLightName, SHAPE_NAMES } from "@/lib/colregs/names";
 import {
   groupLightStacks,
   groupShapeStacks,
@@ -18,23 +18,16 @@ interface LegendEntry<Item> {
 
 const ARC_ORDER: readonly LightArc[] = ["all-round", "masthead", "port", "starboard", "stern"];
 
-function getLightName(stack: Stack<Light>, configuration: Configuration): string {
-  switch (stack[0].arc) {
-    case "masthead":
-      return "masthead light";
-    case "port":
-    case "starboard":
-      return `${stack[0].arc} sidelight`;
-    case "stern":
-      return stack[0].color === "yellow" ? "towing light" : "{sternlight}";
-    default:
-      if (stack.length > 1) {
-        return stack.map(getLightAppearance).join(" over ");
-      }
-      return isAnchorLight(stack, configuration)
-        ? "anchor light"
-        : `${getLightAppearance(stack[0])} light`;
+function getStackName(stack: Stack<Light>, configuration: Configuration): string {
+  if (stack[0].arc !== "all-round") {
+    return getLightName(stack[0]);
   }
+  if (stack.length > 1) {
+    return stack.map(getLightAppearance).join(" over ");
+  }
+  return isAnchorLight(stack, configuration)
+    ? "anchor light"
+    : `${getLightAppearance(stack[0])} light`;
 }
 
 /** Merges the entries that share a name into one with a count, such as "2 masthead lights". */
@@ -55,7 +48,7 @@ export function getLightLegend(configuration: Configuration): LegendEntry<Light>
         stack[0].arc === "all-round" ? [stack] : stack.map((light) => [light])
       )
       .sort((first, second) => ARC_ORDER.indexOf(first[0].arc) - ARC_ORDER.indexOf(second[0].arc))
-      .map((stack) => ({ name: getLightName(stack, configuration), stack }))
+      .map((stack) => ({ name: getStackName(stack, configuration), stack }))
   );
 }
 

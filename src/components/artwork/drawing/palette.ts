@@ -1,6 +1,11 @@
-import type { LightColor } from "@/lib/colregs/types";
+import type { LightColor, TimeOfDay } from "@/lib/colregs/types";
 
 export type Lighting = "night" | "dusk" | "day";
+
+/** At dusk a vessel shows her lights, as at night. */
+export function getTimeOfDay(lighting: Lighting): TimeOfDay {
+  return lighting === "day" ? "day" : "night";
+}
 
 type Rgb = readonly [red: number, green: number, blue: number];
 

@@ -33,15 +33,19 @@ function renderPixels(scene, options = {}) {
   };
 }
 
-const createScene = (configurationId, bearingDegrees, overrides = {}) => ({
-  kind: "vessel",
-  configurationId,
-  timeOfDay: "night",
-  bearingDegrees,
-  ...overrides,
-});
-const getLights = (scene) =>
-  projectLights(getConfiguration(scene.configurationId), scene.bearingDegrees, SIZE);
+function createScene(configurationId, bearingDegrees, overrides = {}) {
+  return {
+    kind: "vessel",
+    configurationId,
+    timeOfDay: "night",
+    bearingDegrees,
+    ...overrides,
+  };
+}
+
+function getLights(scene) {
+  return projectLights(getConfiguration(scene.configurationId), scene.bearingDegrees, SIZE);
+}
 
 function getColorName([red, green, blue]) {
   if (red > 230 && green > 230 && blue > 210) {

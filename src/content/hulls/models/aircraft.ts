@@ -57,14 +57,14 @@ export function createPropeller([x, y, z]: Vector, radius: number): Face[] {
 }
 
 /** Sides 0 to 2 of a ring are its upper half, and sides 4 to 6 its lower half. */
-const createLivery =
-  (stripeColor: string, cockpitRingIndex: number) =>
-  (ringIndex: number, sideIndex: number): string => {
+function createLivery(stripeColor: string, cockpitRingIndex: number) {
+  return (ringIndex: number, sideIndex: number): string => {
     if (sideIndex <= 2) {
       return ringIndex === cockpitRingIndex ? "#1d3550" : PAINTS.white;
     }
     return sideIndex === 3 || sideIndex === 7 ? stripeColor : PAINTS.white;
   };
+}
 
 export function createSeaplane(): Model {
   const createSide = (side: number): Part[] => [
