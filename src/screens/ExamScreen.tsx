@@ -12,7 +12,8 @@ import { playSelectionHaptic } from "@/lib/haptics";
 import { activeExamAtom, submitExamAnswerAtom } from "@/lib/store/exam";
 import type { ScreenProps } from "@/navigation/routes";
 
-const FOOTER_HEIGHT = 40;
+/** Next stays on screen with all four options, which takes this much more than a study answer. */
+const EXTRA_TEXT_HEIGHT = 24;
 
 export function ExamScreen({ navigation }: ScreenProps<"Exam">): ReactElement {
   const { startedAt, question, pendingCards, questionCount, answers } =
@@ -61,7 +62,7 @@ export function ExamScreen({ navigation }: ScreenProps<"Exam">): ReactElement {
       }
       scrollRef={scrollRef}
     >
-      <QuestionArtwork footerHeight={FOOTER_HEIGHT} isRevealed={false} question={question} />
+      <QuestionArtwork extraTextHeight={EXTRA_TEXT_HEIGHT} isRevealed={false} question={question} />
       <AnswerOptions
         isRevealed={false}
         key={question.card.id}

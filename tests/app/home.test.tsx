@@ -29,6 +29,11 @@ it("shows the mastered count of a layer", async () => {
   expect(screen.getByText(`4 / ${layerCards.length} mastered`)).toBeOnTheScreen();
 });
 
+it("states the session size when more reviews are due than fit in one", async () => {
+  await renderApp({ cardProgress: createDueProgress(CARDS.slice(0, 57)) });
+  expect(screen.getByLabelText("57 cards due: 20 in each session")).toBeOnTheScreen();
+});
+
 it("shows a lapsed streak as 0", async () => {
   await renderApp({ streak: { current: 9, best: 9, lastStudyDate: "2027-03-08" } });
   expect(screen.getByText("0 days")).toBeOnTheScreen();

@@ -6,6 +6,7 @@ import { HeroArtwork } from "@/components/artwork/HeroArtwork";
 import { Button } from "@/components/ui/button";
 import { Text } from "@/components/ui/text";
 import type { SessionKind } from "@/lib/store/session";
+import { useSettings } from "@/lib/store/settings";
 import type { DueCounts } from "@/lib/study/session-queue";
 import { formatCount } from "@/lib/terms/format-count";
 
@@ -17,7 +18,10 @@ interface DuePanelProps {
   onStart: (kind: SessionKind) => void;
 }
 
-function formatBreakdown({ reviewCount, newCount }: DueCounts): string {
+function formatBreakdown({ reviewCount, newCount }: DueCounts, cardsPerSession: number): string {
+  if (reviewCount > cardsPerSession) {
+    return `${cardsPerSession} in each session`;
+  }
   const parts = [
     reviewCount > 0 && formatCount(reviewCount, "review"),
     newCount > 0 && `${newCount} new`,
@@ -28,7 +32,7 @@ function formatBreakdown({ reviewCount, newCount }: DueCounts): string {
 export function DuePanel({ dueCounts, onStart }: DuePanelProps): ReactElement {
   const dueCount = dueCounts.reviewCount + dueCounts.newCount;
   const dueLabel = dueCount === 1 ? "card due" : "cards due";
-  const breakdown = formatBreakdown(dueCounts);
+  const breakdown = formatBreakdown(dueCounts, useSettings().cardsPerSession);
   return (
     <View className="overflow-hidden rounded-artwork border border-night-border bg-night">
       <View className="absolute top-0 right-0 left-0 h-[228px]">

@@ -12,7 +12,7 @@ const FADE_IN = FadeIn.duration(200);
 interface AnswerOptionsProps {
   question: Question;
   selectedKey: string | null;
-  /** Marks the right and the selected option, and removes the question and the other options. */
+  /** Marks the right and the selected option, shrinks the question and removes the other options. */
   isRevealed: boolean;
   onSelect: (optionKey: string) => void;
 }
@@ -37,11 +37,15 @@ export function AnswerOptions({
   );
   return (
     <Animated.View entering={FADE_IN}>
-      {!isRevealed && (
-        <Text className="pt-1 pb-3" role="heading" testID="question" variant="heading">
-          {getTerm(card.questionKey)}
-        </Text>
-      )}
+      <Text
+        className={isRevealed ? "-mt-1 px-1 pb-2" : "pt-1 pb-3"}
+        role="heading"
+        testID="question"
+        tone={isRevealed ? "muted-foreground" : "foreground"}
+        variant={isRevealed ? "label" : "heading"}
+      >
+        {getTerm(card.questionKey)}
+      </Text>
       <View className="gap-2">
         {visibleKeys.map((optionKey) => (
           <AnswerOption

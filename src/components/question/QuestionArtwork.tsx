@@ -7,25 +7,26 @@ import type { Question } from "@/lib/cards/question";
 
 const MIN_HEIGHT = 200;
 const MAX_HEIGHT = 380;
-/** The header, two options, the explanation, its links and Next, at a font scale of 1. */
-const TEXT_HEIGHT = 440;
+/** The header, the question, two options, the explanation, its links and Next, at a font scale of 1. */
+const TEXT_HEIGHT = 456;
 
 interface QuestionArtworkProps {
   question: Question;
   isRevealed: boolean;
-  /** The height of a footer that is on screen together with the options. */
-  footerHeight?: number;
+  /** Added to TEXT_HEIGHT. */
+  extraTextHeight?: number;
 }
 
 /** Takes the height that the question and its options leave. */
 function UnmemoizedQuestionArtwork({
   question: { card, scene },
   isRevealed,
-  footerHeight = 0,
+  extraTextHeight = 0,
 }: QuestionArtworkProps): ReactElement {
   const { height, fontScale } = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const freeHeight = height - insets.top - insets.bottom - footerHeight - TEXT_HEIGHT * fontScale;
+  const freeHeight =
+    height - insets.top - insets.bottom - extraTextHeight - TEXT_HEIGHT * fontScale;
   return (
     <View
       style={{ height: Math.round(Math.min(Math.max(freeHeight, MIN_HEIGHT), MAX_HEIGHT)) }}

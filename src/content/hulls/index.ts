@@ -42,7 +42,7 @@ import {
   WORKBOAT,
 } from "./working-vessels";
 
-export const HULLS: readonly Hull[] = [
+const HULLS: readonly Hull[] = [
   CARGO_SHIP,
   COASTER,
   COMPOSITE_UNIT,

@@ -25,7 +25,7 @@ const LAMP_OFFSETS: Readonly<Record<LightArc, Point>> = {
   "all-round": { x: 0, y: 0 },
 };
 
-export function getCompassCircle({ width, height }: Size): Circle {
+function getCompassCircle({ width, height }: Size): Circle {
   "worklet";
   return { x: width / 2, y: height * 0.53, radius: Math.min(width, height) * 0.4 };
 }
