@@ -1,20 +1,38 @@
 import { z } from "zod/v3";
 import { CATEGORIES } from "@/content/categories";
 import { ASSOCIATIONS } from "@/content/terms/associations";
-import type { AnswerRecord, Box, ExamScope } from "@/lib/study/types";
+import { MAX_BOX, RELEARNING_STEP_COUNT } from "@/lib/study/scheduling";
+import type {
+  AnswerRecord,
+  CardProgress,
+  ExamScope,
+  ProgressByCardId,
+  SessionRecord,
+} from "@/lib/study/types";
 import { MAX_CARDS_PER_SESSION, MIN_CARDS_PER_SESSION } from "./defaults";
 import type { RecordName, StoredData } from "./types";
 
 export type Schema<Value> = z.ZodType<Value, z.ZodTypeDef, unknown>;
 
-const BOXES: readonly unknown[] = [0, 1, 2, 3, 4, 5];
+/**
+ * A parsed row before validation. Progress rows, sessions and up to 5,000 answers load at launch, so plain
+ * predicates check them: a z.object for each would exceed the launch budget.
+ */
+type Unchecked<Row> = Partial<Record<keyof Row, unknown>> | null;
+
+const LAST_RESULTS: readonly unknown[] = ["right", "wrong", null];
+const CARD_STATES: readonly unknown[] = ["new", "learning", "mastered"];
 const EXAM_SCOPES: readonly unknown[] = ["entry", "all", ...CATEGORIES.map(({ id }) => id)];
 
 function isTimestamp(value: unknown): boolean {
   return typeof value === "string" && !Number.isNaN(Date.parse(value));
 }
 
-function isAnswerRecord(value: Partial<Record<keyof AnswerRecord, unknown>> | null): boolean {
+function isCount(value: unknown, maxCount: number): value is number {
+  return typeof value === "number" && Number.isInteger(value) && value >= 0 && value <= maxCount;
+}
+
+function isAnswerRecord(value: Unchecked<AnswerRecord>): boolean {
   return (
     typeof value?.cardId === "string" && typeof value.correct === "boolean" && isTimestamp(value.at)
   );
@@ -40,33 +58,45 @@ const settingsSchema = z
       )
   );
 
-const cardProgressSchema = z
-  .record(
-    z.object({
-      cardId: z.string(),
-      box: z.custom<Box>((box) => BOXES.includes(box)),
-      dueAt: localDateSchema,
-      attempts: countSchema,
-      correct: countSchema,
-      lastResult: z.enum(["right", "wrong"]).nullable(),
-      state: z.enum(["new", "learning", "mastered"]),
-      relearningStepsLeft: countSchema.max(2),
-    })
-  )
-  .refine((rows) =>
-    Object.entries(rows).every(([id, row]) => row.cardId === id && row.correct <= row.attempts)
+function isCardProgress(value: Unchecked<CardProgress>, cardId: string): boolean {
+  return (
+    value?.cardId === cardId &&
+    isCount(value.box, MAX_BOX) &&
+    isCount(value.attempts, Number.MAX_SAFE_INTEGER) &&
+    isCount(value.correct, value.attempts) &&
+    isCount(value.relearningStepsLeft, RELEARNING_STEP_COUNT) &&
+    LAST_RESULTS.includes(value.lastResult) &&
+    CARD_STATES.includes(value.state)
   );
+}
 
-const sessionSchema = z.object({
-  id: z.string(),
-  startedAt: timestampSchema,
-  endedAt: timestampSchema.nullable(),
-  // Up to 5,000 answers load at launch; one z.object for each would exceed the launch budget.
-  answers: z.custom<AnswerRecord[]>(
-    (answers) => Array.isArray(answers) && answers.every(isAnswerRecord)
-  ),
-  rulesFlagged: z.array(z.string()),
+const cardProgressSchema = z.custom<ProgressByCardId>((rows) => {
+  if (z.getParsedType(rows) !== "object") {
+    return false;
+  }
+  const entries = Object.entries<Unchecked<CardProgress>>(rows);
+  const dueDates = new Set(entries.map(([, row]) => row?.dueAt));
+  return (
+    entries.every(([cardId, row]) => isCardProgress(row, cardId)) &&
+    z.set(localDateSchema).safeParse(dueDates).success
+  );
 });
+
+function isSessionRecord(value: Unchecked<SessionRecord>): boolean {
+  return (
+    typeof value?.id === "string" &&
+    isTimestamp(value.startedAt) &&
+    (value.endedAt === null || isTimestamp(value.endedAt)) &&
+    Array.isArray(value.answers) &&
+    value.answers.every(isAnswerRecord) &&
+    Array.isArray(value.rulesFlagged) &&
+    value.rulesFlagged.every((ruleId) => typeof ruleId === "string")
+  );
+}
+
+const sessionsSchema = z.custom<SessionRecord[]>(
+  (sessions) => Array.isArray(sessions) && sessions.every(isSessionRecord)
+);
 
 const streakSchema = z.object({
   current: countSchema,
@@ -94,7 +124,7 @@ const examResultSchema = z
 export const RECORD_SCHEMAS: { [Name in RecordName]: Schema<StoredData[Name]> } = {
   settings: settingsSchema,
   cardProgress: cardProgressSchema,
-  sessions: z.array(sessionSchema),
+  sessions: sessionsSchema,
   streak: streakSchema,
   tips: z.array(tipSchema),
   examResults: z.array(examResultSchema),

@@ -5,7 +5,7 @@ import type { Box, CardProgress, CardState, LocalDate, ProgressByCardId } from "
 export const MAX_BOX = 5;
 const MIN_MASTERED_BOX = 4;
 const BOXES_LOST_ON_MISS = 2;
-const RELEARNING_STEP_COUNT = 2;
+export const RELEARNING_STEP_COUNT = 2;
 const INTERVAL_DAYS: Readonly<Record<Box, number>> = { 0: 0, 1: 1, 2: 3, 3: 7, 4: 14, 5: 30 };
 
 type BoxPosition = Pick<CardProgress, "box" | "relearningStepsLeft">;

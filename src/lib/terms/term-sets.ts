@@ -7,7 +7,8 @@ import type { TermSet } from "@/content/types";
 export const DEFAULT_TERM_SET: TermSet = {
   association: "rya",
   level: "day-skipper",
-  terms: { ...DEFAULT_VOCABULARY, ...CARD_TERMS },
+  // Without a prototype, the object is a hash table: it takes hundreds of keys faster.
+  terms: Object.assign(Object.create(null), DEFAULT_VOCABULARY, CARD_TERMS),
 };
 
 export const TERM_SETS: readonly TermSet[] = ASSOCIATIONS.flatMap((association) =>
