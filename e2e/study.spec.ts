@@ -48,6 +48,17 @@ test("a double tap on the last option answers once and stays on the card", async
   await expect(page.getByText("1 of 20")).toBeVisible();
 });
 
+test("a press on the backdrop closes the Rule panel", async ({ page }) => {
+  await openApp(page, "scenario=all-mastered");
+  await pressButton(page, "Start session");
+  await answerCard(page, false);
+  await expect(page.getByTestId("rule-panel")).toBeVisible();
+  await expect(async () => {
+    await page.mouse.click(195, 60);
+    await expect(page.getByTestId("rule-panel")).toBeHidden({ timeout: 1000 });
+  }).toPass({ timeout: 10_000 });
+});
+
 test("a mock exam is marked at the end and its score shows on Progress", async ({ page }) => {
   await openApp(page, "scenario=fresh");
   await completeOnboarding(page);

@@ -26,6 +26,8 @@ for (const { phone, colorScheme, hasLargeText } of VARIANTS) {
       test(journey.name, async ({ page, context }) => {
         const devTools = await context.newCDPSession(page);
         await devTools.send("Emulation.setSafeAreaInsetsOverride", { insets: phone.insets });
+        // Writing a screenshot triggers Fast Refresh, whose badge would show in the next one.
+        await page.routeWebSocket(/\/hot$/, (socket) => socket.onMessage(() => null));
         if (hasLargeText) {
           await overrideFontScale(page);
         }

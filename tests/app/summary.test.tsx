@@ -1,7 +1,7 @@
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 import { CARDS } from "@/content/cards";
 import { createDueProgress, createSettings } from "../support/factories";
-import { pressButton, pressText } from "../support/render-app";
+import { advanceTime, pressButton, pressText } from "../support/render-app";
 import { answerCard, answerCards, startSession } from "../support/session";
 
 const SAILING_CARDS = CARDS.filter((card) => card.categoryId === "sailing" && card.pairId === null);
@@ -48,6 +48,15 @@ describe("the Rule panel", () => {
     const { citation } = await answerCard(true);
     await pressText(`Rule ${citation}`);
     expect(screen.getByText("Got it")).toBeOnTheScreen();
+  });
+
+  it("closes on Android back and leaves the card on screen", async () => {
+    await startSailingSession(5, { box: 5 });
+    await answerCard(false);
+    fireEvent(screen.getByTestId("rule-panel"), "requestClose");
+    await advanceTime();
+    expect(screen.queryByText("Got it")).toBeNull();
+    expect(screen.getByText("Next")).toBeOnTheScreen();
   });
 
   it("opens from a rule listed in the summary", async () => {

@@ -16,6 +16,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useColorToken } from "@/hooks/useColorToken";
 import { useDelayedValue } from "@/hooks/useDelayedValue";
+import { useTapGuard } from "@/hooks/useTapGuard";
 
 const ANIMATION_CONFIG = { duration: 240 };
 const TALL_SNAP_POINTS = ["84%"];
@@ -44,13 +45,17 @@ function Backdrop(props: BottomSheetBackdropProps): ReactElement {
       appearsOnIndex={0}
       disappearsOnIndex={-1}
       opacity={0.65}
+      // Snap index 0 is the open position, so the second tap of a double tap leaves the sheet open.
+      pressBehavior={useTapGuard() ? 0 : "close"}
       style={[props.style, { backgroundColor: useColorToken("night") }]}
     />
   );
 }
 
 function Background(): ReactElement {
-  return <View className="pointer-events-none absolute inset-0 rounded-t-[24px] bg-surface" />;
+  return (
+    <View className="pointer-events-none absolute -inset-x-px top-0 -bottom-px rounded-t-[24px] border border-border bg-surface" />
+  );
 }
 
 function Handle(): ReactElement {
