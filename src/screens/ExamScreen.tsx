@@ -3,17 +3,14 @@ import { type ReactElement, useEffect, useState } from "react";
 import { ElapsedTime } from "@/components/exam/ElapsedTime";
 import { LeaveExamSheet } from "@/components/exam/LeaveExamSheet";
 import { AnswerOptions } from "@/components/question/AnswerOptions";
+import { GuardedButton } from "@/components/question/GuardedButton";
 import { QuestionArtwork } from "@/components/question/QuestionArtwork";
 import { QuestionHeader } from "@/components/question/QuestionHeader";
-import { Button } from "@/components/ui/button";
 import { Screen } from "@/components/ui/screen";
 import { useQuestionStart } from "@/hooks/useQuestionStart";
 import { playSelectionHaptic } from "@/lib/haptics";
 import { activeExamAtom, submitExamAnswerAtom } from "@/lib/store/exam";
 import type { ScreenProps } from "@/navigation/routes";
-
-/** Next stays on screen with all four options, which takes this much more than a study answer. */
-const EXTRA_TEXT_HEIGHT = 24;
 
 export function ExamScreen({ navigation }: ScreenProps<"Exam">): ReactElement {
   const { startedAt, question, pendingCards, questionCount, answers } =
@@ -34,21 +31,20 @@ export function ExamScreen({ navigation }: ScreenProps<"Exam">): ReactElement {
     playSelectionHaptic();
     setSelectedKey(optionKey);
   };
-  const handleSubmit = (): void => {
-    if (selectedKey !== null) {
-      submitAnswer(selectedKey);
-      setSelectedKey(null);
-    }
+  const handleSubmit = (optionKey: string): void => {
+    submitAnswer(optionKey);
+    setSelectedKey(null);
   };
 
   return (
     <Screen
       footer={
-        <Button
-          disabled={selectedKey === null}
-          label={pendingCards.length > 0 ? "Next" : "Finish exam"}
-          onPress={handleSubmit}
-        />
+        selectedKey !== null && (
+          <GuardedButton
+            label={pendingCards.length > 0 ? "Next" : "Finish exam"}
+            onPress={() => handleSubmit(selectedKey)}
+          />
+        )
       }
       header={
         <QuestionHeader
@@ -62,7 +58,7 @@ export function ExamScreen({ navigation }: ScreenProps<"Exam">): ReactElement {
       }
       scrollRef={scrollRef}
     >
-      <QuestionArtwork extraTextHeight={EXTRA_TEXT_HEIGHT} isRevealed={false} question={question} />
+      <QuestionArtwork isRevealed={false} question={question} />
       <AnswerOptions
         isRevealed={false}
         key={question.card.id}

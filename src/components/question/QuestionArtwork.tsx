@@ -13,20 +13,16 @@ const TEXT_HEIGHT = 456;
 interface QuestionArtworkProps {
   question: Question;
   isRevealed: boolean;
-  /** Added to TEXT_HEIGHT. */
-  extraTextHeight?: number;
 }
 
 /** Takes the height that the question and its options leave. */
 function UnmemoizedQuestionArtwork({
   question: { card, scene },
   isRevealed,
-  extraTextHeight = 0,
 }: QuestionArtworkProps): ReactElement {
   const { height, fontScale } = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const freeHeight =
-    height - insets.top - insets.bottom - extraTextHeight - TEXT_HEIGHT * fontScale;
+  const freeHeight = height - insets.top - insets.bottom - TEXT_HEIGHT * fontScale;
   return (
     <View
       style={{ height: Math.round(Math.min(Math.max(freeHeight, MIN_HEIGHT), MAX_HEIGHT)) }}
