@@ -1,5 +1,5 @@
 import Columns2 from "lucide-react-native/icons/columns-2";
-import { type ReactElement, useDeferredValue, useEffect, useState } from "react";
+import { type ReactElement, useEffect, useState } from "react";
 import { View } from "react-native";
 import { GuardedButton } from "@/components/question/GuardedButton";
 import { RuleLink } from "@/components/question/RuleLink";
@@ -29,12 +29,8 @@ export function AnswerFeedback({
 }: AnswerFeedbackProps): ReactElement {
   const { card, scene } = question;
   const { formatText, getTerm } = useTerms();
-  const [requestedSheet, setRequestedSheet] = useState<OpenSheet>(
-    rulePanelReason && "triggered-rule"
-  );
-  // Deferred, so that the verdict is painted before the Rule panel renders.
-  const openSheet = useDeferredValue(requestedSheet, null);
-  const closeSheet = (): void => setRequestedSheet(null);
+  const [openSheet, setOpenSheet] = useState<OpenSheet>(rulePanelReason && "triggered-rule");
+  const closeSheet = (): void => setOpenSheet(null);
 
   const isCorrect = selectedKey === card.answerTermKey;
   const verdict = isCorrect ? "Right." : "Wrong.";
@@ -63,12 +59,12 @@ export function AnswerFeedback({
         </Text>
       )}
       <View className="flex-row flex-wrap gap-x-6">
-        <RuleLink citation={card.citation} onPress={() => setRequestedSheet("rule")} />
+        <RuleLink citation={card.citation} onPress={() => setOpenSheet("rule")} />
         {canCompare && (
           <GuardedButton
             icon={Columns2}
             label="Compare"
-            onPress={() => setRequestedSheet("compare")}
+            onPress={() => setOpenSheet("compare")}
             variant="link"
           />
         )}
