@@ -4,6 +4,7 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
+import { TitleBlock } from "@/components/ui/title-block";
 import type { SessionSummary } from "@/lib/store/session";
 import { hasStudiedToday, MIN_STREAK_ANSWER_COUNT } from "@/lib/study/streak";
 
@@ -33,14 +34,11 @@ export function StreakUpdate({ summary }: { summary: SessionSummary }): ReactEle
       )}
     >
       <Icon icon={Flame} size={26} tone={isCounted ? "warning" : "muted-foreground"} />
-      <View className="flex-1">
+      <TitleBlock subtitle={describeStreakChange(summary)}>
         <Text variant="strong">
           {isCounted ? `${summary.streak.current}-day streak` : "Today has not counted yet"}
         </Text>
-        <Text tone="muted-foreground" variant="caption">
-          {describeStreakChange(summary)}
-        </Text>
-      </View>
+      </TitleBlock>
     </View>
   );
 }

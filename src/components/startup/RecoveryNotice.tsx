@@ -7,6 +7,7 @@ import { Button } from "@/components/ui/button";
 import { IconTile } from "@/components/ui/icon-tile";
 import { Surface } from "@/components/ui/surface";
 import { Text } from "@/components/ui/text";
+import { TitleBlock } from "@/components/ui/title-block";
 import { recoveryStateAtom, restoreBackupAtom } from "@/lib/store/recovery";
 
 const CORRUPTION_TITLE = "Some saved data was damaged";
@@ -39,12 +40,9 @@ export function RecoveryNotice(): ReactElement | null {
           content={isRestored ? CircleCheck : TriangleAlert}
           tone={isRestored ? "success" : "warning"}
         />
-        <View className="flex-1">
+        <TitleBlock subtitle={message}>
           <Text variant="strong">{title}</Text>
-          <Text tone="muted-foreground" variant="caption">
-            {message}
-          </Text>
-        </View>
+        </TitleBlock>
       </View>
       {recoveryState === "restorable" && (
         <Button label="Restore progress" onPress={() => restoreBackup()} />
