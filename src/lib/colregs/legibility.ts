@@ -1,4 +1,5 @@
 import { projectLights, projectShapes, SMALLEST_CARD_SIZE } from "./projection";
+import { isInVerticalLine } from "./stacks";
 import type { Configuration, Position, TimeOfDay } from "./types";
 import { ARC_DEGREES, getAngleFromBow, isSidelight, SIDELIGHT_OVERLAP_DEGREES } from "./visibility";
 
@@ -21,10 +22,6 @@ function isNearCutOff(bearingDegrees: number): boolean {
     Math.abs(angle - ARC_DEGREES.starboard) <= CUT_OFF_MARGIN_DEGREES ||
     (angle > 0 && angle <= SIDELIGHT_OVERLAP_DEGREES + CUT_OFF_MARGIN_DEGREES)
   );
-}
-
-export function isInVerticalLine(first: Position, second: Position): boolean {
-  return first.x === second.x && first.y === second.y;
 }
 
 /** End-on, everything on the centerline lines up, and a lookout has to read that picture too. */

@@ -1,9 +1,12 @@
-import { isInVerticalLine } from "./legibility";
 import { getDirection } from "./projection";
 import type { Configuration, Light, Position, Shape } from "./types";
 
 /** Lights or shapes in one vertical line, from top to bottom. */
 export type Stack<Item extends Position> = readonly [Item, ...Item[]];
+
+export function isInVerticalLine(first: Position, second: Position): boolean {
+  return first.x === second.x && first.y === second.y;
+}
 
 /** Returns the stacks in descending order of their top item. */
 function groupStacks<Item extends Position>(
