@@ -1,5 +1,6 @@
 import { expect, test } from "@playwright/test";
-import { openApp, pressButton } from "./support";
+import { pressButton } from "./controls";
+import { openApp } from "./support";
 
 function getLegendRow(page, name) {
   return page.getByTestId("legend-row").filter({ hasText: name });

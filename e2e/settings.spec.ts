@@ -1,5 +1,6 @@
 import { expect, test } from "@playwright/test";
-import { completeOnboarding, openApp, openTab, pressButton } from "./support";
+import { completeOnboarding, openTab, pressButton } from "./controls";
+import { openApp } from "./support";
 
 test("settings survive a reload", async ({ page }) => {
   await openApp(page);

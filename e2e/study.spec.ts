@@ -1,14 +1,12 @@
 import { expect, test } from "@playwright/test";
+import { completeOnboarding, openTab, pressButton } from "./controls";
 import {
   answerCard,
   answerCards,
   answerExam,
   canCompareCard,
   closeRulePanel,
-  completeOnboarding,
   openApp,
-  openTab,
-  pressButton,
   skipToCard,
 } from "./support";
 

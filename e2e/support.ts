@@ -4,6 +4,7 @@ import { getComparisonScene } from "@/lib/cards/compare";
 import { getCardThumbnailScene } from "@/lib/cards/scenes";
 import { getTerm } from "@/lib/terms/format-text";
 import { DEFAULT_TERM_SET } from "@/lib/terms/term-sets";
+import { pressButton } from "./controls";
 
 /** The first request waits for Metro to build the bundle. */
 const LOAD_TIMEOUT_MS = 150_000;
@@ -12,19 +13,6 @@ const LOAD_TIMEOUT_MS = 150_000;
 export async function openApp(page, query = "") {
   await page.goto(`/?${query}`, { timeout: LOAD_TIMEOUT_MS });
   await expect(page.getByRole("heading").first()).toBeVisible({ timeout: LOAD_TIMEOUT_MS });
-}
-
-export function pressButton(page, name) {
-  return page.getByRole("button", { name }).last().click();
-}
-
-export function openTab(page, name) {
-  return page.getByRole("tab", { name }).click();
-}
-
-export async function completeOnboarding(page) {
-  await pressButton(page, "Royal Yachting Association");
-  await pressButton(page, "Day Skipper");
 }
 
 export async function getCurrentCard(page) {

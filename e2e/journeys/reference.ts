@@ -1,4 +1,4 @@
-import { pressButton } from "../support";
+import { pressButton } from "../controls";
 
 export const REFERENCE_JOURNEYS = [
   {

@@ -1,4 +1,5 @@
-import { answerCard, openTab, pressButton } from "../support";
+import { openTab, pressButton } from "../controls";
+import { answerCard } from "../support";
 
 export const SETTINGS_JOURNEYS = [
   {

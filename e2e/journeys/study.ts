@@ -1,11 +1,10 @@
+import { openTab, pressButton } from "../controls";
 import {
   answerCard,
   answerCards,
   answerExam,
   canCompareCard,
   closeRulePanel,
-  openTab,
-  pressButton,
   skipToCard,
 } from "../support";
 
